@@ -1,0 +1,8 @@
+export interface KeyValueStorage {
+  /** A key that is not stored maps to null. */
+  getMany(keys: string[]): Promise<Record<string, string | null>>;
+  /** Writes all entries in one transaction. */
+  setMany(entries: Record<string, string>): Promise<void>;
+  removeMany(keys: string[]): Promise<void>;
+  getAllKeys(): Promise<string[]>;
+}
