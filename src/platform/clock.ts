@@ -1,0 +1,5 @@
+import type { Clock } from '@/services/system';
+
+export const clock: Clock = {
+  getNow: () => Date.now(),
+};

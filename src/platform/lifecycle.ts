@@ -1,0 +1,13 @@
+import { AppState } from 'react-native';
+import type { AppLifecycle } from '@/services/system';
+
+export const lifecycle: AppLifecycle = {
+  subscribe(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active' || state === 'inactive' || state === 'background') {
+        listener(state);
+      }
+    });
+    return () => subscription.remove();
+  },
+};
