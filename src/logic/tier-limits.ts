@@ -1,4 +1,5 @@
 import { DEFAULT_THEME_ID, type ThemeId } from '@/schemas/settings';
+import { formatCount, formatInteger } from './format';
 
 export type Tier = 'free' | 'plus';
 
@@ -40,6 +41,13 @@ export function getDisplayedThemeId(tier: Tier, themeId: ThemeId): ThemeId {
 /** Returns how many more books `tier` may add; `Infinity` on Plus. */
 export function getRemainingBookCount(tier: Tier, bookCount: number): number {
   return hasPlusFeatures(tier) ? Infinity : Math.max(0, FREE_BOOK_LIMIT - bookCount);
+}
+
+/** Returns "29 books" on Plus and "18 of 25 books" on the free tier. */
+export function describeBookUsage(tier: Tier, bookCount: number): string {
+  return hasPlusFeatures(tier)
+    ? formatCount(bookCount, 'book')
+    : `${formatInteger(bookCount)} of ${FREE_BOOK_LIMIT} books`;
 }
 
 export function assertPlusFeature(tier: Tier, feature: PlusFeature): void {

@@ -1,0 +1,47 @@
+import type { Book } from '@/schemas/book';
+
+/** The moves that replace dragging, with the text that readers see. */
+export const BOOK_MOVE_LABELS = {
+  left: 'Move left',
+  right: 'Move right',
+  start: 'Move to the start',
+  end: 'Move to the end',
+  shelf: 'Move to another shelf',
+} as const;
+
+export type BookMove = keyof typeof BOOK_MOVE_LABELS;
+
+export function getAvailableMoves(
+  position: number,
+  shelfBookCount: number,
+  shelfCount: number,
+): BookMove[] {
+  const moves: BookMove[] = [];
+  if (position > 0) moves.push('left');
+  if (position < shelfBookCount - 1) moves.push('right');
+  if (position > 1) moves.push('start');
+  if (position < shelfBookCount - 2) moves.push('end');
+  if (shelfCount > 1) moves.push('shelf');
+  return moves;
+}
+
+/** Returns the target index of `move`; `Infinity` is the end of the shelf. */
+export function getMoveIndex(position: number, move: BookMove): number {
+  return {
+    left: Math.max(0, position - 1),
+    right: position + 1,
+    start: 0,
+    end: Infinity,
+    shelf: Infinity,
+  }[move];
+}
+
+/** True while a shelf has several books and every shelf is still in the order of `books`. */
+export function shouldShowDragHint(books: readonly Book[]): boolean {
+  const bookCounts = new Map<string, number>();
+  for (const book of books) {
+    if (book.position !== (bookCounts.get(book.shelfId) ?? 0)) return false;
+    bookCounts.set(book.shelfId, book.position + 1);
+  }
+  return books.length > bookCounts.size;
+}
