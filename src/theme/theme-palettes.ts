@@ -5,6 +5,8 @@ export interface ThemePalette {
   scheme: 'light' | 'dark';
   /** Average colour of the wall behind the shelves. */
   backgroundColor: string;
+  /** Average colour of the shelf texture. */
+  boardColor: string;
   /** Colour of the light on the boards. */
   lightTint: string;
   textColor: string;
@@ -24,6 +26,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Light Walnut',
     scheme: 'light',
     backgroundColor: '#EFE3D1',
+    boardColor: '#B18456',
     lightTint: '#FFE9C2',
     textColor: '#33241A',
     mutedTextColor: '#6B5644',
@@ -37,6 +40,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Gallery White',
     scheme: 'light',
     backgroundColor: '#EDEDEB',
+    boardColor: '#F1EEE9',
     lightTint: '#FFFFFF',
     textColor: '#18181A',
     mutedTextColor: '#5B5B60',
@@ -50,6 +54,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Cottage Green',
     scheme: 'light',
     backgroundColor: '#BFCDB0',
+    boardColor: '#D3B17D',
     lightTint: '#FFF6CF',
     textColor: '#1F2E1E',
     mutedTextColor: '#41523C',
@@ -63,6 +68,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Dark Walnut',
     scheme: 'dark',
     backgroundColor: '#33231A',
+    boardColor: '#68422C',
     lightTint: '#FFC078',
     textColor: '#F7EBDC',
     mutedTextColor: '#C9B29B',
@@ -76,6 +82,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Dark Academia',
     scheme: 'dark',
     backgroundColor: '#17241F',
+    boardColor: '#4C281C',
     lightTint: '#FFB65C',
     textColor: '#F1E8D2',
     mutedTextColor: '#B4B39B',
@@ -89,6 +96,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Y2K Pink',
     scheme: 'light',
     backgroundColor: '#FFC4E4',
+    boardColor: '#F874BD',
     lightTint: '#E9DDFF',
     textColor: '#4A0F3A',
     mutedTextColor: '#7A2F65',
@@ -102,6 +110,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Candy Shop',
     scheme: 'light',
     backgroundColor: '#D5F1E7',
+    boardColor: '#F9A9BA',
     lightTint: '#FFF3D9',
     textColor: '#44222E',
     mutedTextColor: '#6F4D58',
@@ -115,6 +124,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Midnight',
     scheme: 'dark',
     backgroundColor: '#151C3B',
+    boardColor: '#454A6C',
     lightTint: '#BFD0FF',
     textColor: '#EEF1FF',
     mutedTextColor: '#A9B2D9',
@@ -128,6 +138,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Seaside',
     scheme: 'light',
     backgroundColor: '#C9DFE8',
+    boardColor: '#CBC3B5',
     lightTint: '#FFFDF0',
     textColor: '#14303F',
     mutedTextColor: '#3E5C6B',
@@ -141,6 +152,7 @@ export const THEME_PALETTES: Record<ThemeId, ThemePalette> = {
     name: 'Terracotta',
     scheme: 'light',
     backgroundColor: '#E5AC88',
+    boardColor: '#905630',
     lightTint: '#FFDFAE',
     textColor: '#3A1A0E',
     mutedTextColor: '#613320',
