@@ -1,0 +1,2 @@
+import type { Book } from '@/schemas/book';
+export const BookQuotes: (props: { book: Book }) => null = () => null;

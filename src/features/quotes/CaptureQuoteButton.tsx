@@ -1,0 +1,2 @@
+import type { Book } from '@/schemas/book';
+export const CaptureQuoteButton: (props: { book: Book }) => null = () => null;

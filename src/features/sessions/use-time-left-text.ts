@@ -1,0 +1,2 @@
+import type { Book } from '@/schemas/book';
+export const useTimeLeftText: (book: Book | undefined) => string | undefined = () => undefined;

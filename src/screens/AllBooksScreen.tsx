@@ -1,0 +1,3 @@
+export function AllBooksScreen(): null {
+  return null;
+}

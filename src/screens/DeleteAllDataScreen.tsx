@@ -1,0 +1,3 @@
+export function DeleteAllDataScreen(): null {
+  return null;
+}

@@ -1,0 +1,1 @@
+export { DialogSheet as DialogScreen } from '@/features/overlays/DialogSheet';

@@ -1,0 +1,3 @@
+export function QuoteCaptureScreen(): null {
+  return null;
+}

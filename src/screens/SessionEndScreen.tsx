@@ -1,0 +1,3 @@
+export function SessionEndScreen(): null {
+  return null;
+}

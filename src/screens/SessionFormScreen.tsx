@@ -1,0 +1,3 @@
+export function SessionFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShelfFormScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ShelvesScreen(): null {
+  return null;
+}
