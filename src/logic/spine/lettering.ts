@@ -13,6 +13,8 @@ const MAX_FONT_SIZE = 15;
 const MAX_AUTHOR_FONT_SIZE = 7.5;
 /** A title that fits on one line at this size is not split. */
 const READABLE_FONT_SIZE = 11;
+/** Two lines with a margin on each side, in em. */
+const TWO_LINE_BREADTH = 2.4;
 const MIN_WIDTH_FOR_TWO_LINES = 20;
 const MIN_WIDTH_FOR_AUTHOR = 32;
 const AUTHOR_BAND_WIDTH = 10;
@@ -61,6 +63,7 @@ function splitTitle(
   const hasIdeographs = /[\u3041-\u9fff]/.test(title);
   const separator = hasIdeographs ? '' : ' ';
   const words = hasIdeographs ? [...title] : title.split(' ');
+  const breadthFontSize = Math.max(MIN_FONT_SIZE, breadth / TWO_LINE_BREADTH);
   let bestSplit: FittedText | null = null;
   for (let index = 1; index < words.length; index++) {
     const firstLine = words.slice(0, index).join(separator);
@@ -74,7 +77,7 @@ function splitTitle(
   return (
     bestSplit && {
       ...bestSplit,
-      fontSize: Math.min(bestSplit.fontSize, maxFontSize, breadth / (2 * LINE_PITCH)),
+      fontSize: Math.min(bestSplit.fontSize, maxFontSize, breadthFontSize),
     }
   );
 }
