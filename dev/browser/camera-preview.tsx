@@ -9,6 +9,7 @@ const VIDEO_STYLE = {
   height: '100%',
   objectFit: 'cover',
 } as const;
+const TORCH_VIDEO_STYLE = { ...VIDEO_STYLE, filter: 'brightness(1.08)' };
 
 function captureFrame(video: HTMLVideoElement | null): string {
   if (video === null || video.videoWidth === 0) return SAMPLE_PAGE_URL;
@@ -21,7 +22,7 @@ function captureFrame(video: HTMLVideoElement | null): string {
 
 /** Shows the computer's camera, or a sample page when there is none. */
 export function createBrowserCameraPreview(temporaryFiles: TemporaryFilesFake): CameraPreview {
-  return function BrowserCameraPreview({ ref, onReady }) {
+  return function BrowserCameraPreview({ ref, isTorchOn, onReady }) {
     const videoRef = useRef<HTMLVideoElement>(null);
     const reportReady = (): void => onReady({ hasTorch: true });
     const handleMissingCamera = useEffectEvent(reportReady);
@@ -51,7 +52,7 @@ export function createBrowserCameraPreview(temporaryFiles: TemporaryFilesFake): 
         muted
         playsInline
         onLoadedData={reportReady}
-        style={VIDEO_STYLE}
+        style={isTorchOn ? TORCH_VIDEO_STYLE : VIDEO_STYLE}
       />
     );
   };
