@@ -1,3 +1,7 @@
-export function DeleteAllDataScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { DeleteAllDataSheet } from '@/features/settings/DeleteAllDataSheet';
+import { useIsLogLoaded } from '@/state/library-hooks';
+
+export function DeleteAllDataScreen(): ReactElement | null {
+  return useIsLogLoaded() ? <DeleteAllDataSheet /> : null;
 }

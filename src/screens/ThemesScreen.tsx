@@ -1,3 +1,11 @@
-export function ThemesScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { ThemeGrid } from '@/features/themes/ThemeGrid';
+
+export function ThemesScreen(): ReactElement {
+  return (
+    <ScreenFrame title="Themes">
+      <ThemeGrid />
+    </ScreenFrame>
+  );
 }

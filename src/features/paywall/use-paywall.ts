@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+import type { Plan } from '@/services/purchases';
+import { useLibraryStore, useServices } from '@/state/app-context';
+import { checkEntitlement } from '@/state/purchase-actions';
+import { useShowToast } from '@/state/use-show-toast';
+import { OUTCOME_MESSAGES, type BillingOutcome } from './paywall-text';
+import { useBilling, type Billing } from './use-billing';
+import { useProducts, type ProductsQuery } from './use-products';
+
+export interface PaywallController {
+  productsQuery: ProductsQuery;
+  billing: Billing;
+  selectedPlan: Plan;
+  /** The outcome of the last purchase or restore; null while another is in flight. */
+  lastOutcome: BillingOutcome | null;
+  selectPlan(plan: Plan): void;
+  retryConnection(): void;
+  closePaywall(): void;
+}
+
+export function usePaywall(): PaywallController {
+  const navigation = useNavigation();
+  const { purchases } = useServices();
+  const store = useLibraryStore();
+  const showToast = useShowToast();
+  const productsQuery = useProducts();
+  const [selectedPlan, selectPlan] = useState<Plan>('yearly');
+  const [lastOutcome, setLastOutcome] = useState<BillingOutcome | null>(null);
+
+  // The launch check may have failed, and an owner of one plan must not be sold another.
+  useEffect(() => {
+    void checkEntitlement(store, purchases);
+  }, [store, purchases]);
+
+  function retryConnection(): void {
+    setLastOutcome(null);
+    productsQuery.reloadProducts();
+    void checkEntitlement(store, purchases);
+  }
+
+  function closePaywall(): void {
+    // A purchase can complete after the reader has left this screen.
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  const billing = useBilling((outcome) => {
+    if (outcome === 'purchased' || outcome === 'entitled') {
+      closePaywall();
+      showToast({ message: OUTCOME_MESSAGES[outcome] });
+    } else {
+      setLastOutcome(outcome);
+    }
+  });
+
+  return {
+    productsQuery,
+    billing,
+    selectedPlan,
+    lastOutcome: billing.activeRequest === null ? lastOutcome : null,
+    selectPlan,
+    retryConnection,
+    closePaywall,
+  };
+}
