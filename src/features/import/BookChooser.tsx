@@ -1,0 +1,106 @@
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { FilterField } from '@/components/FilterField';
+import { PressableArea } from '@/components/PressableArea';
+import { RowContent } from '@/components/RowContent';
+import { ScreenFrame } from '@/components/ScreenFrame';
+import { TextButton } from '@/components/TextButton';
+import type { BookRow } from '@/logic/import/parse-row';
+import { filterRows } from '@/logic/import/import-preview';
+import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { useTheme } from '@/theme/theme-context';
+import { RowList } from './RowList';
+
+interface BookChooserProps {
+  rows: readonly BookRow[];
+  selectedRows: readonly BookRow[];
+  maxCount: number;
+  footer: ReactNode;
+  onChange(selectedRows: readonly BookRow[]): void;
+}
+
+/** Lets a reader on the free tier select up to `maxCount` of `rows`. */
+export function BookChooser({
+  rows,
+  selectedRows,
+  maxCount,
+  footer,
+  onChange,
+}: BookChooserProps): ReactElement {
+  const theme = useTheme();
+  const [query, setQuery] = useState('');
+  const matchingRows = useMemo(() => filterRows(rows, query), [rows, query]);
+  const firstRows = matchingRows.slice(0, maxCount);
+
+  function renderRow(row: BookRow): ReactElement {
+    const isSelected = selectedRows.includes(row);
+    const Icon = isSelected ? CircleCheck : Circle;
+    return (
+      <PressableArea
+        role="checkbox"
+        aria-checked={isSelected}
+        disabled={!isSelected && selectedRows.length >= maxCount}
+        onPress={() =>
+          onChange(
+            isSelected ? selectedRows.filter((other) => other !== row) : [...selectedRows, row],
+          )
+        }
+      >
+        <RowContent
+          label={row.title}
+          description={row.author === '' ? row.status.label : `${row.author} · ${row.status.label}`}
+          trailing={
+            <Icon size={24} color={isSelected ? theme.accentColor : theme.mutedTextColor} />
+          }
+        />
+      </PressableArea>
+    );
+  }
+
+  return (
+    <ScreenFrame title="Choose books" isScrollable={false} footer={footer}>
+      <View style={styles.controls}>
+        <FilterField label="Filter by title or author" value={query} onChangeText={setQuery} />
+        <View style={styles.selectionBar}>
+          <AppText
+            variant="caption"
+            tone="muted"
+            aria-live="polite"
+          >{`${selectedRows.length} of ${maxCount} chosen`}</AppText>
+          {selectedRows.length > 0 && (
+            <TextButton label="Deselect all" onPress={() => onChange([])} />
+          )}
+          {selectedRows.length === 0 && firstRows.length > 1 && (
+            <TextButton
+              label={`Choose the first ${firstRows.length}`}
+              onPress={() => onChange(firstRows)}
+            />
+          )}
+        </View>
+      </View>
+      {matchingRows.length === 0 ? (
+        <AppText tone="muted" isCentered style={styles.emptyMessage}>
+          No books match. Try another title or author.
+        </AppText>
+      ) : (
+        <RowList key={query} rows={matchingRows} renderRow={renderRow} paddingBottom={SPACING.md} />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
+  selectionBar: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+  },
+  emptyMessage: { padding: SPACING.xl },
+});
