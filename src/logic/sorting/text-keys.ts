@@ -28,10 +28,18 @@ const NAME_SUFFIX_PATTERN = / (jr|sr|ii|iii|iv|ph ?d|m ?d|et al)$/;
 /** The text before a co-author. "Jacob and Wilhelm Grimm" has no match, as they share a surname. */
 const FIRST_AUTHOR_PATTERN = /^[^ ,;(]+ [^,;(]+?(?= (and|with|&) )|^[^,;(]+(?=[,;(])/;
 
+function normalizeLetters(text: string): string {
+  // Unicode normalisation is a native call on Hermes, and printable ASCII does not need it.
+  if (/^[ -~]*$/.test(text)) return text.toLowerCase();
+  return normalizeForSearch(text).replace(
+    /[æðđıłøœßþ]/g,
+    (letter) => ASCII_SPELLINGS[letter] ?? letter,
+  );
+}
+
 /** Returns the words of `text` in lower case and without accents, separated by single spaces. */
 export function normalizeWords(text: string): string {
-  return normalizeForSearch(text)
-    .replace(/[æðđıłøœßþ]/g, (letter) => ASCII_SPELLINGS[letter] ?? letter)
+  return normalizeLetters(text)
     .replace(INNER_PUNCTUATION_PATTERN, '')
     .replace(SEPARATOR_PATTERN, ' ')
     .trim();
