@@ -17,6 +17,12 @@ test('the Podfile includes only the camera and add-only photo permission handler
   expect(readText('ios/Podfile')).toContain("setup_permissions(['Camera', 'PhotoLibraryAddOnly'])");
 });
 
+test('the Podfile sets the deployment target of resource bundles after installation', () => {
+  const [postInstallHook] = findCaptures(readText('ios/Podfile'), /post_install do (.*?)\bend\b/gs);
+
+  expect(postInstallHook).toContain('set_resource_bundle_deployment_targets(installer)');
+});
+
 test('Info.plist registers the spinery URL scheme', () => {
   expect(appInfo.CFBundleURLTypes).toMatchObject([{ CFBundleURLSchemes: ['spinery'] }]);
 });
