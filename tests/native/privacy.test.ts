@@ -53,6 +53,21 @@ test('the iOS privacy manifest declares no tracking and no collected data', () =
   });
 });
 
+test.each([
+  // AsyncStorage links its own SQLite, which calls statfs, and does not declare this category.
+  ['DiskSpace', 'E174.1'],
+  ['FileTimestamp', 'C617.1'],
+  ['SystemBootTime', '35F9.1'],
+  ['UserDefaults', 'CA92.1'],
+])('the iOS privacy manifest declares the %s APIs with reason %s', (category, expectedReason) => {
+  const manifest = parse(readText('ios/Spinery/PrivacyInfo.xcprivacy'));
+
+  expect(manifest.NSPrivacyAccessedAPITypes).toContainEqual({
+    NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+    NSPrivacyAccessedAPITypeReasons: [expectedReason],
+  });
+});
+
 test('the patched camera-roll library does not read the photo library after saving', () => {
   const source = readText(
     'node_modules/@react-native-camera-roll/camera-roll/ios/RNCCameraRoll.mm',
