@@ -13,6 +13,8 @@ import { usePaywall } from './use-paywall';
 
 /** In a shorter window the plans come before the benefits, so that the prices need no scrolling. */
 const SHORT_WINDOW_HEIGHT = 740;
+const OFFER_CONTENT_HEIGHT = 590;
+const OWNED_CONTENT_HEIGHT = 400;
 
 export function Paywall({ feature }: { feature: PlusFeature | undefined }): ReactElement {
   const paywall = usePaywall();
@@ -26,7 +28,11 @@ export function Paywall({ feature }: { feature: PlusFeature | undefined }): Reac
   );
 
   return (
-    <PaywallFrame footer={footer} onClose={paywall.closePaywall}>
+    <PaywallFrame
+      contentHeight={isOwned ? OWNED_CONTENT_HEIGHT : OFFER_CONTENT_HEIGHT}
+      footer={footer}
+      onClose={paywall.closePaywall}
+    >
       <View style={styles.heading}>
         <AppText variant="caption" tone="muted">
           Spinery Plus
@@ -35,9 +41,7 @@ export function Paywall({ feature }: { feature: PlusFeature | undefined }): Reac
           {getHeadline(status, feature)}
         </AppText>
       </View>
-      {isOwned && (
-        <AppText tone="muted">You have Spinery Plus. Thank you, and happy reading.</AppText>
-      )}
+      {isOwned && <AppText tone="muted">You have Spinery Plus. Happy reading.</AppText>}
       {!isShortWindow && <BenefitList />}
       {!isOwned && <PlanList paywall={paywall} />}
       {isShortWindow && <BenefitList />}

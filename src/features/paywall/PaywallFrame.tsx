@@ -24,21 +24,26 @@ const HERO_CLIP = {
   borderBottomLeftRadius: RADIUS.sheet,
   borderBottomRightRadius: RADIUS.sheet,
 } as const;
-/** The narrowest that the hero's shelf gets, before its scale. */
+/** The minimum width of the hero's shelf, before its scale. */
 const MIN_SHELF_WIDTH = 360;
-/** The height of the headline, benefits, plans and footer at the default font scale. */
-const OFFER_HEIGHT = 590;
 /** Multiplied by the font scale, the shortest window in which the footer does not scroll. */
 const MIN_FIXED_FOOTER_WINDOW_HEIGHT = 520;
 
 interface PaywallFrameProps {
+  /** The expected height of `children` and `footer` at the default font scale. */
+  contentHeight: number;
   footer: ReactNode;
   children: ReactNode;
   onClose(): void;
 }
 
-/** The reader's books on a Plus theme, in the height that `children` and `footer` leave. */
-export function PaywallFrame({ footer, children, onClose }: PaywallFrameProps): ReactElement {
+/** Shows the reader's books on a Plus theme, in the height that `contentHeight` leaves. */
+export function PaywallFrame({
+  contentHeight,
+  footer,
+  children,
+  onClose,
+}: PaywallFrameProps): ReactElement {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
@@ -46,7 +51,7 @@ export function PaywallFrame({ footer, children, onClose }: PaywallFrameProps): 
   const contentWidth = useContentWidth();
   const paddingBottom = useBottomPadding();
   const books = usePreviewBooks();
-  const freeHeight = window.height - insets.top - paddingBottom - OFFER_HEIGHT;
+  const freeHeight = window.height - insets.top - paddingBottom - contentHeight;
   const heroHeight = Math.min(MAX_HERO_HEIGHT, Math.max(MIN_HERO_HEIGHT, freeHeight));
   const rowHeight = heroHeight - HERO_VERTICAL_PADDING;
   const scale = Math.min(rowHeight / ROW_HEIGHT, contentWidth / MIN_SHELF_WIDTH);
@@ -54,7 +59,7 @@ export function PaywallFrame({ footer, children, onClose }: PaywallFrameProps): 
   const footerView = <View style={[styles.footer, { paddingBottom }]}>{footer}</View>;
 
   return (
-    <View style={[styles.screen, { paddingTop: insets.top }]}>
+    <View onAccessibilityEscape={onClose} style={[styles.screen, { paddingTop: insets.top }]}>
       {isFocused && <StatusBar barStyle="light-content" />}
       {/* The wall does not scroll, so the status bar always has a dark background. */}
       <View style={[styles.wall, { height: insets.top + heroHeight }]}>

@@ -37,5 +37,5 @@ export const OUTCOME_MESSAGES = {
   entitled: 'Spinery Plus restored',
   'not-entitled': 'No purchases found',
   unavailable: 'Store unavailable, try again',
-  'write-failed': 'Couldn’t save your purchase on this phone. Free up some space, then restore it.',
+  'write-failed': 'Couldn’t save your purchase. Free up some space, then restore it.',
 } satisfies Record<BillingOutcome, string | null>;

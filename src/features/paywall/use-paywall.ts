@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Plan } from '@/services/purchases';
-import { useLibraryStore, useServices } from '@/state/app-context';
+import { useInterfaceStore, useLibraryStore, useServices } from '@/state/app-context';
 import { checkEntitlement } from '@/state/purchase-actions';
 import { useShowToast } from '@/state/use-show-toast';
 import { OUTCOME_MESSAGES, type BillingOutcome } from './paywall-text';
@@ -23,10 +23,16 @@ export function usePaywall(): PaywallController {
   const navigation = useNavigation();
   const { purchases } = useServices();
   const store = useLibraryStore();
+  const interfaceStore = useInterfaceStore();
   const showToast = useShowToast();
   const productsQuery = useProducts();
   const [selectedPlan, selectPlan] = useState<Plan>('yearly');
   const [lastOutcome, setLastOutcome] = useState<BillingOutcome | null>(null);
+
+  // A toast from the previous screen would cover Buy.
+  useEffect(() => {
+    interfaceStore.setState({ toast: null });
+  }, [interfaceStore]);
 
   // The launch check may have failed, and an owner of one plan must not be sold another.
   useEffect(() => {

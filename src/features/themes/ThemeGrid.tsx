@@ -14,7 +14,7 @@ const GRID_GAP = SPACING.md;
 /** Multiplied by the font scale, the narrowest option that does not break a word of its name. */
 const MIN_OPTION_WIDTH = 90;
 
-/** Returns the width of an option in two columns, or in one when large text needs the room. */
+/** Returns the width of an option in two columns, or in one at a large font scale. */
 function useOptionWidth(): number {
   const { fontScale } = useWindowDimensions();
   const gridWidth = useContentWidth() - 2 * GUTTER;
