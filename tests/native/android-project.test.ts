@@ -78,6 +78,10 @@ test('the manifest registers the spinery URL scheme', () => {
   expect(findElements(manifest, 'data')).toEqual([{ 'android:scheme': 'spinery' }]);
 });
 
+test('the app theme has dark status bar icons by default', () => {
+  expect(findCaptures(resourceXml, /"android:windowLightStatusBar">(\w+)/g)).toEqual(['true']);
+});
+
 test('the launcher icon is adaptive and has a monochrome layer', () => {
   const icon = readText(`${RESOURCE_DIRECTORY}/mipmap-anydpi/ic_launcher.xml`);
   const expectedTags = ['adaptive-icon', 'background', 'foreground', 'monochrome'];

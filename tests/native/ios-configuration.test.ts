@@ -38,8 +38,8 @@ test('Info.plist starts one scene with SceneDelegate', () => {
   });
 });
 
-test('Info.plist gives the StatusBar component control of the status bar', () => {
-  expect(appInfo.UIViewControllerBasedStatusBarAppearance).toBe(false);
+test("Info.plist enables the native stack's statusBarStyle option", () => {
+  expect(appInfo.UIViewControllerBasedStatusBarAppearance).toBe(true);
 });
 
 test.each(['UISupportedInterfaceOrientations', 'UISupportedInterfaceOrientations~ipad'])(

@@ -5,6 +5,7 @@
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
         <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
         <item name="android:windowBackground">@color/default_background</item>
+        <item name="android:windowLightStatusBar">true</item>
         <item name="colorAccent">@color/default_accent</item>
     </style>
 
