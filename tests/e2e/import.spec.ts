@@ -1,5 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getSpines, openApp, openBook, openMenuItem, tapButton } from './support/app';
+import { getButton, getSpines, openApp, openBook, openMenuItem, tapButton } from './support/app';
 import { chooseImportFile } from './support/import';
 
 const FILE_TEXT = [
@@ -40,7 +40,6 @@ test('a book that is currently being read is listed under Reading', async ({ pag
   await openMenuItem(page, 'All books');
   await page.getByRole('radio', { name: 'Reading' }).tap();
 
-  await expect(page.getByRole('button', { name: /^Show .* on shelf$/ })).toHaveAccessibleName(
-    'Show Kim on shelf',
-  );
+  await expect(getButton(page, 'Show Villette on shelf')).toBeHidden();
+  await expect(getButton(page, 'Show Kim on shelf')).toBeVisible();
 });

@@ -17,10 +17,9 @@ interface ReviewHeaderProps {
 }
 
 export function ReviewHeader({ fileName, preview, includedRows }: ReviewHeaderProps): ReactElement {
-  const books = useMemo(
-    () => createSpinePreviews(includedRows.slice(0, BANNER_BOOK_COUNT)),
-    [includedRows],
-  );
+  const hasNewBooks = preview.groups.length > 0;
+  const rows = hasNewBooks ? includedRows : preview.existingRows;
+  const books = useMemo(() => createSpinePreviews(rows.slice(0, BANNER_BOOK_COUNT)), [rows]);
   return (
     <>
       <ShelfBanner books={books} />
@@ -31,7 +30,7 @@ export function ReviewHeader({ fileName, preview, includedRows }: ReviewHeaderPr
         <AppText role="heading" variant="headline">
           {describeFoundBooks(preview)}
         </AppText>
-        {preview.groups.length === 0 && <AppText tone="muted">There’s nothing new to add.</AppText>}
+        {!hasNewBooks && <AppText tone="muted">There’s nothing new to add.</AppText>}
       </View>
     </>
   );

@@ -13,12 +13,12 @@ const FIELDS = [
 export type Field = (typeof FIELDS)[number];
 export type ColumnIndexes = ReadonlyMap<Field, number>;
 
-/** These also occur as ordinary values, so they name the title only beside another known column. */
-const GENERIC_TITLE_NAMES = ['book', 'name'];
+/** These also occur as ordinary values, so a header row needs one other known name. */
+const GENERIC_NAMES = ['book', 'name', 'read', 'finished', 'completed'];
 
 /** In the form of `normalizeKeyword`. Where a file has several, the earliest name is used. */
 const COLUMN_NAMES: Record<Field, readonly string[]> = {
-  title: ['title', 'booktitle', 'titles', 'bookname', ...GENERIC_TITLE_NAMES],
+  title: ['title', 'booktitle', 'titles', 'bookname', 'book', 'name'],
   author: [
     'author',
     'authors',
@@ -69,7 +69,7 @@ export function findColumnIndexes(cells: readonly string[]): ColumnIndexes | nul
     const name = COLUMN_NAMES[field].find((candidate) => cellNames.includes(candidate));
     if (name === undefined) continue;
     indexes.set(field, cellNames.indexOf(name));
-    hasSpecificName ||= !GENERIC_TITLE_NAMES.includes(name);
+    hasSpecificName ||= !GENERIC_NAMES.includes(name);
   }
   return indexes.has('title') && hasSpecificName ? indexes : null;
 }

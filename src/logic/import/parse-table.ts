@@ -43,12 +43,12 @@ function findHeaderCandidates(text: string, delimiter: string): TableHeader[] {
   });
 }
 
-/** Selects the row and delimiter that name the most fields, so a title row above is passed over. */
+/** Prefers the first row that names several fields, since a note above it can also say "Title". */
 function findHeader(text: string): TableHeader | undefined {
   const leadingText = text.slice(0, HEADER_SEARCH_LENGTH);
   return DELIMITERS.flatMap((delimiter) => findHeaderCandidates(leadingText, delimiter)).sort(
     (first, second) =>
-      second.columnIndexes.size - first.columnIndexes.size ||
+      Number(second.columnIndexes.size > 1) - Number(first.columnIndexes.size > 1) ||
       first.rowNumber - second.rowNumber ||
       second.cells.length - first.cells.length,
   )[0];

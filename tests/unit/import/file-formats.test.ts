@@ -113,3 +113,12 @@ test.each([
 ])('the title %s stays text', (title) => {
   expect(readBooks(`Title,Pages\n${title},100`)).toMatchObject([{ title }]);
 });
+
+test('a row whose values look like column names is not taken for the header', () => {
+  expect(readBooks('Title,Format,State\nEmma,Book,Read')).toMatchObject([{ title: 'Emma' }]);
+});
+
+test('a second, wider header does not hide the books above it', () => {
+  const text = 'Title,Author\nEmma,Jane Austen\n\nTitle,Author,Date read';
+  expect(readBooks(text)).toMatchObject([{ title: 'Emma' }]);
+});
