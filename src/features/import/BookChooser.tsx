@@ -7,10 +7,11 @@ import { FilterField } from '@/components/FilterField';
 import { PressableArea } from '@/components/PressableArea';
 import { RowContent } from '@/components/RowContent';
 import { ScreenFrame } from '@/components/ScreenFrame';
-import { TextButton } from '@/components/TextButton';
+import { Section } from '@/components/Section';
+import type { TextButtonProps } from '@/components/TextButton';
 import type { BookRow } from '@/logic/import/parse-row';
 import { filterRows } from '@/logic/import/import-preview';
-import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { GUTTER, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
 import { RowList } from './RowList';
 
@@ -33,7 +34,13 @@ export function BookChooser({
   const theme = useTheme();
   const [query, setQuery] = useState('');
   const matchingRows = useMemo(() => filterRows(rows, query), [rows, query]);
-  const firstRows = matchingRows.slice(0, maxCount);
+
+  function getSelectionAction(): TextButtonProps | undefined {
+    if (selectedRows.length > 0) return { label: 'Deselect all', onPress: () => onChange([]) };
+    const firstRows = matchingRows.slice(0, maxCount);
+    if (firstRows.length < 2) return undefined;
+    return { label: `Choose the first ${firstRows.length}`, onPress: () => onChange(firstRows) };
+  }
 
   function renderRow(row: BookRow): ReactElement {
     const isSelected = selectedRows.includes(row);
@@ -64,43 +71,23 @@ export function BookChooser({
     <ScreenFrame title="Choose books" isScrollable={false} footer={footer}>
       <View style={styles.controls}>
         <FilterField label="Filter by title or author" value={query} onChangeText={setQuery} />
-        <View style={styles.selectionBar}>
-          <AppText
-            variant="caption"
-            tone="muted"
-            aria-live="polite"
-          >{`${selectedRows.length} of ${maxCount} chosen`}</AppText>
-          {selectedRows.length > 0 && (
-            <TextButton label="Deselect all" onPress={() => onChange([])} />
+        <Section
+          caption={`${selectedRows.length} of ${maxCount} chosen`}
+          action={getSelectionAction()}
+        >
+          {matchingRows.length === 0 && (
+            <AppText tone="muted" isCentered style={styles.emptyMessage}>
+              No books match. Try another title or author.
+            </AppText>
           )}
-          {selectedRows.length === 0 && firstRows.length > 1 && (
-            <TextButton
-              label={`Choose the first ${firstRows.length}`}
-              onPress={() => onChange(firstRows)}
-            />
-          )}
-        </View>
+        </Section>
       </View>
-      {matchingRows.length === 0 ? (
-        <AppText tone="muted" isCentered style={styles.emptyMessage}>
-          No books match. Try another title or author.
-        </AppText>
-      ) : (
-        <RowList key={query} rows={matchingRows} renderRow={renderRow} paddingBottom={SPACING.md} />
-      )}
+      <RowList key={query} rows={matchingRows} renderRow={renderRow} paddingBottom={SPACING.md} />
     </ScreenFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
-  selectionBar: {
-    minHeight: MIN_TOUCH_SIZE,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'space-between',
-  },
+  controls: { gap: SPACING.xs, paddingHorizontal: GUTTER, paddingTop: SPACING.xs },
   emptyMessage: { padding: SPACING.xl },
 });
