@@ -1,3 +1,8 @@
-export function SessionEndScreen(): null {
-  return null;
+import type { ReactElement } from 'react';
+import { useLastOpenSession } from '@/features/sessions/session-hooks';
+import { SessionEndSheet } from '@/features/sessions/SessionEndSheet';
+
+export function SessionEndScreen(): ReactElement | undefined {
+  const openSession = useLastOpenSession();
+  return openSession && <SessionEndSheet openSession={openSession} />;
 }
