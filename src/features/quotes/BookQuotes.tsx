@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/AppText';
+import { Card } from '@/components/Card';
 import { Section } from '@/components/Section';
 import { formatInteger } from '@/logic/format';
 import type { Book } from '@/schemas/book';
@@ -15,7 +17,17 @@ const PREVIEW_LINE_COUNT = 6;
 export function BookQuotes({ book }: { book: Book }): ReactElement | null {
   const navigation = useNavigation();
   const entries = useQuoteEntries(book.id);
-  if (entries === null || entries.length === 0) return null;
+
+  if (entries === null) return null;
+  if (entries.length === 0) {
+    return (
+      <Section caption="Quotes">
+        <Card>
+          <AppText tone="muted">The sentences you capture from this book are kept here.</AppText>
+        </Card>
+      </Section>
+    );
+  }
 
   return (
     <Section

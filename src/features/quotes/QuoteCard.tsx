@@ -29,7 +29,7 @@ export function QuoteCard({
   const { openForm, openMenu } = useQuoteMenu(quote, hasBookLink && book !== undefined);
 
   return (
-    <Card testID="quote-card" style={styles.card}>
+    <Card style={styles.card}>
       <PressableArea accessibilityHint="Edits the quote" onPress={openForm} style={styles.text}>
         <AppText variant="quote" numberOfLines={maxLineCount}>
           {quote.text}

@@ -17,8 +17,13 @@ const NOTICES = {
   refused: { icon: CameraOff, title: 'The camera is off', message: PERMISSION_EXPLANATION },
   unavailable: {
     icon: CameraOff,
-    title: 'No camera available',
-    message: 'This device has no camera, or another app is using it. You can still type the quote.',
+    title: 'No camera on this device',
+    message: 'You can still keep a quote by typing it.',
+  },
+  startFailed: {
+    icon: CameraOff,
+    title: 'The camera isn’t available',
+    message: 'Another app may be using it. Try again, or type the quote.',
   },
   captureFailed: {
     icon: CameraOff,
@@ -55,8 +60,12 @@ export function CameraStep({
     const action = { label: 'Open Settings', onPress: permission.openSettings };
     return <CameraNotice {...NOTICES.refused} action={action} onTypeInstead={onTypeInstead} />;
   }
-  if (permission.status === 'unavailable' || hasStartFailed) {
+  if (permission.status === 'unavailable') {
     return <CameraNotice {...NOTICES.unavailable} onTypeInstead={onTypeInstead} />;
+  }
+  if (hasStartFailed) {
+    const action = { label: 'Try again', onPress: () => setHasStartFailed(false) };
+    return <CameraNotice {...NOTICES.startFailed} action={action} onTypeInstead={onTypeInstead} />;
   }
   if (scanner.status === 'captureFailed' || scanner.status === 'noText') {
     const action = { label: 'Retake', onPress: scanner.resetStatus };

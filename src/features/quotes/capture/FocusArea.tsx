@@ -64,7 +64,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     borderWidth: 2,
     borderColor: WHITE,
-    boxShadow: `0 0 0 1.5px ${applyOpacity(BLACK, 0.45)}`,
+    boxShadow: `0 0 0 2.5px ${applyOpacity(BLACK, 0.68)}`,
     pointerEvents: 'none',
   },
 });

@@ -4,6 +4,7 @@ import { AppText } from '@/components/AppText';
 import { applyOpacity } from '@/logic/color';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { BLACK } from '@/theme/themes';
+import { VIEWFINDER_THEME } from './viewfinder-theme';
 
 /** Dark, because the image behind the guide is mostly paper. */
 const GUIDE_COLOR = applyOpacity(BLACK, 0.68);
@@ -55,6 +56,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
     borderRadius: RADIUS.button,
-    backgroundColor: GUIDE_COLOR,
+    backgroundColor: VIEWFINDER_THEME.surfaceColor,
   },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { ChoiceChip } from '@/components/ChoiceChip';
 import type { TextScript } from '@/services/camera';
@@ -22,6 +22,7 @@ export interface ScriptChoice {
 /** Offers the recogniser's scripts, when it has more than one. */
 export function ScriptChips({ script, onChangeScript }: ScriptChoice): ReactElement | null {
   const { textRecognizer } = useServices();
+  const scrollViewRef = useRef<ScrollView>(null);
   const [supportedScripts, setSupportedScripts] = useState<TextScript[]>([]);
 
   useEffect(() => {
@@ -31,10 +32,14 @@ export function ScriptChips({ script, onChangeScript }: ScriptChoice): ReactElem
   if (supportedScripts.length < 2) return null;
   return (
     <ScrollView
+      ref={scrollViewRef}
       role="radiogroup"
       aria-label="Script of the page"
       horizontal
-      showsHorizontalScrollIndicator={false}
+      // The row can end exactly between two chips, which hides that it scrolls.
+      persistentScrollbar
+      indicatorStyle="white"
+      onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
       style={styles.scrollView}
       contentContainerStyle={styles.chips}
     >
@@ -52,5 +57,11 @@ export function ScriptChips({ script, onChangeScript }: ScriptChoice): ReactElem
 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginTop: SPACING.md },
-  chips: { flexGrow: 1, justifyContent: 'center', gap: SPACING.sm, paddingHorizontal: GUTTER },
+  chips: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: GUTTER,
+    paddingBottom: SPACING.sm,
+  },
 });

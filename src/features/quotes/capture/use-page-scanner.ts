@@ -21,7 +21,7 @@ export function usePageScanner(onRecognize: (paragraphs: Paragraph[]) => void): 
   useEffect(() => () => runningScanRef.current?.abort(), []);
 
   async function recognizeAndDelete(photoUri: string, script: TextScript): Promise<Paragraph[]> {
-    // A recogniser can reject for a photo without text.
+    // `recognizeText` can reject for a photo without text.
     const blocks = await textRecognizer.recognizeText(photoUri, script).catch(() => []);
     // The next launch deletes a file that cannot be deleted now.
     await temporaryFiles.deleteFile(photoUri).catch(console.warn);

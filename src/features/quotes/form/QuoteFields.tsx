@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { StyleSheet, type TextInput } from 'react-native';
+import { StyleSheet, View, type TextInput } from 'react-native';
+import { FieldError } from '@/components/FieldError';
 import { TextField } from '@/components/TextField';
 import { describeQuoteLength } from '@/logic/quotes/quote-form';
+import { FIELD_HEIGHT, SPACING } from '@/theme/metrics';
 import type { QuoteForm } from './use-quote-form';
 
 interface QuoteFieldsProps {
@@ -34,6 +36,7 @@ export function QuoteFields({
         ref={textRef}
         label="Quote"
         labelNote={describeQuoteLength(draft.text)}
+        placeholder="The words you want to keep"
         value={draft.text}
         error={errors.text}
         onChangeText={(text) => changeDraft({ text })}
@@ -41,16 +44,21 @@ export function QuoteFields({
         autoFocus={shouldAutoFocus}
         style={[styles.text, isCompact && styles.compactText]}
       />
-      <TextField
-        ref={pageRef}
-        label="Page (optional)"
-        value={draft.pageText}
-        error={errors.page}
-        onChangeText={(pageText) => changeDraft({ pageText })}
-        inputMode="numeric"
-        enterKeyHint="done"
-        style={styles.page}
-      />
+      <View style={styles.pageRow}>
+        <TextField
+          ref={pageRef}
+          label="Page (optional)"
+          value={draft.pageText}
+          hasError={errors.page !== undefined}
+          onChangeText={(pageText) => changeDraft({ pageText })}
+          inputMode="numeric"
+          enterKeyHint="done"
+          containerStyle={styles.page}
+        />
+        <View style={styles.pageError}>
+          <FieldError message={errors.page} />
+        </View>
+      </View>
     </>
   );
 }
@@ -59,5 +67,8 @@ const styles = StyleSheet.create({
   // Longer text scrolls inside the field, which keeps the caret above the keyboard.
   text: { minHeight: 180, maxHeight: 180 },
   compactText: { minHeight: 114 },
+  pageRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   page: { width: 132 },
+  // Beside the field, because the keyboard and the footer cover what is under it.
+  pageError: { flex: 1, minHeight: FIELD_HEIGHT, justifyContent: 'center' },
 });

@@ -23,7 +23,7 @@ export function QuoteList({ entries, hasBookLinks }: QuoteListProps): ReactEleme
 
   function changeQuery(text: string): void {
     setQuery(text);
-    listRef.current?.scrollToTop();
+    listRef.current?.scrollToTop({ animated: false });
   }
 
   return (

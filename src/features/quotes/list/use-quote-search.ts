@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { createQuoteSearchIndex, searchQuotes, type QuoteEntry } from '@/logic/quotes/quote-list';
 
 /** Returns the entries that match `query`. The index is not built until there is a query. */
@@ -6,14 +6,13 @@ export function useQuoteSearch(
   entries: readonly QuoteEntry[],
   query: string,
 ): readonly QuoteEntry[] {
-  const deferredQuery = useDeferredValue(query.trim());
-  const hasQuery = deferredQuery !== '';
+  const hasQuery = query.trim() !== '';
   const searchIndex = useMemo(
     () => (hasQuery ? createQuoteSearchIndex(entries) : null),
     [hasQuery, entries],
   );
   return useMemo(
-    () => (searchIndex === null ? entries : searchQuotes(searchIndex, deferredQuery)),
-    [entries, searchIndex, deferredQuery],
+    () => (searchIndex === null ? entries : searchQuotes(searchIndex, query)),
+    [entries, searchIndex, query],
   );
 }
