@@ -9,7 +9,7 @@ const VIDEO_STYLE = {
   height: '100%',
   objectFit: 'cover',
 } as const;
-const TORCH_VIDEO_STYLE = { ...VIDEO_STYLE, filter: 'brightness(1.08)' };
+const TORCH_VIDEO_STYLE = { ...VIDEO_STYLE, filter: 'brightness(1.04)' };
 
 function captureFrame(video: HTMLVideoElement | null): string {
   if (video === null || video.videoWidth === 0) return SAMPLE_PAGE_URL;
