@@ -2,6 +2,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '@/App';
 import { enableLiveReload } from './browser/live-reload';
 import { createPreviewServices } from './browser/preview-services';
+import { discardStrayClicks } from './browser/stray-clicks';
 import { enableScrollLocking } from './browser/touch-scrolling';
 import { applyUrlParameters } from './browser/url-parameters';
 import { PreviewPanel } from './panel/PreviewPanel';
@@ -20,6 +21,7 @@ async function startPreview(): Promise<void> {
   const services = createPreviewServices();
   await applyUrlParameters(services);
   enableScrollLocking();
+  discardStrayClicks();
   enableLiveReload();
   window.previewServices = services;
   root.render(<App services={services} />);

@@ -1,5 +1,4 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StatusBar } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/features/recovery/CrashBoundary';
@@ -35,14 +34,11 @@ function LoadedApp(): ReactElement | null {
   }, [hasContent, splashScreen, store]);
 
   if (!hasContent) return null;
+  // Outside the navigator the status bar has dark icons, so recovery uses the default light theme.
+  if (readError) return <StorageRecovery key={readError.tableName} error={readError} />;
   return (
     <ThemeContext value={theme}>
-      <StatusBar barStyle={theme.scheme === 'dark' ? 'light-content' : 'dark-content'} />
-      {readError ? (
-        <StorageRecovery key={readError.tableName} error={readError} />
-      ) : (
-        <AppNavigator />
-      )}
+      <AppNavigator />
     </ThemeContext>
   );
 }

@@ -21,15 +21,16 @@ export function FormScrollView({
   const contentRef = useRef<View>(null);
   const focusedFieldRef = useRef<View>(null);
   const scrollOffsetRef = useRef(0);
+  const viewportHeightRef = useRef(0);
 
   const setFocusedField = useCallback((field: View | null) => {
     focusedFieldRef.current = field;
   }, []);
 
-  function revealFocusedField(viewportHeight: number): void {
+  function revealFocusedField(): void {
     if (contentRef.current === null) return;
     focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const requiredOffset = Math.min(top, top + height + SPACING.md - viewportHeight);
+      const requiredOffset = Math.min(top, top + height + SPACING.md - viewportHeightRef.current);
       if (requiredOffset > scrollOffsetRef.current)
         scrollViewRef.current?.scrollTo({ y: requiredOffset });
     });
@@ -46,7 +47,11 @@ export function FormScrollView({
       onScroll={(event) => {
         scrollOffsetRef.current = event.nativeEvent.contentOffset.y;
       }}
-      onLayout={(event) => revealFocusedField(event.nativeEvent.layout.height)}
+      onLayout={(event) => {
+        viewportHeightRef.current = event.nativeEvent.layout.height;
+        revealFocusedField();
+      }}
+      onContentSizeChange={revealFocusedField}
     >
       <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
         <FocusedFieldContext value={setFocusedField}>{children}</FocusedFieldContext>

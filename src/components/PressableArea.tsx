@@ -14,15 +14,12 @@ interface PressableAreaProps extends Omit<PressableProps, 'style'> {
 
 /** A `Pressable` with the button role and the app's pressed and disabled appearance. */
 export function PressableArea({ style, ...pressableProps }: PressableAreaProps): ReactElement {
+  const isDimmed = pressableProps.disabled && !pressableProps['aria-busy'];
   return (
     <Pressable
       role="button"
       {...pressableProps}
-      style={({ pressed }) => [
-        style,
-        pressed && styles.pressed,
-        pressableProps.disabled && styles.disabled,
-      ]}
+      style={({ pressed }) => [style, pressed && styles.pressed, isDimmed && styles.disabled]}
     />
   );
 }

@@ -30,7 +30,7 @@ export function StatusMessage({
         <AppText role="heading" variant="title" isCentered>
           {title}
         </AppText>
-        <AppText tone="muted" isCentered>
+        <AppText tone="muted" isCentered style={styles.message}>
           {message}
         </AppText>
       </View>
@@ -47,6 +47,7 @@ const styles = StyleSheet.create({
     gap: 20,
     paddingVertical: SPACING.xl,
   },
-  text: { maxWidth: 288, gap: SPACING.sm },
+  text: { maxWidth: 340, alignItems: 'center', gap: SPACING.sm },
+  message: { maxWidth: 288 },
   actions: { maxWidth: '100%', alignItems: 'center', gap: SPACING.sm },
 });

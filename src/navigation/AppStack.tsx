@@ -30,6 +30,7 @@ import { StatsScreen } from '@/screens/StatsScreen';
 import { TermsScreen } from '@/screens/TermsScreen';
 import { ThemesScreen } from '@/screens/ThemesScreen';
 import type { RouteParams } from '@/screens/routes';
+import { useTheme } from '@/theme/theme-context';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -44,18 +45,28 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animation: 'none',
 };
 
-function renderScreenLayout({ children }: { children: ReactNode }): ReactElement {
+function renderScreenLayout({
+  children,
+  options,
+}: {
+  children: ReactNode;
+  options: NativeStackNavigationOptions;
+}): ReactElement {
   return (
     <>
       {children}
-      <ToastOverlay />
+      <ToastOverlay isAboveSheet={options.presentation === SHEET_OPTIONS.presentation} />
     </>
   );
 }
 
 export function AppStack(): ReactElement {
+  const { statusBarStyle } = useTheme();
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={renderScreenLayout}>
+    <Stack.Navigator
+      screenOptions={{ headerShown: false, statusBarStyle }}
+      screenLayout={renderScreenLayout}
+    >
       <Stack.Screen name="Shelf" component={ShelfScreen} />
       <Stack.Screen name="BookDetail" component={BookDetailScreen} />
       <Stack.Screen name="AllBooks" component={AllBooksScreen} />
@@ -70,7 +81,11 @@ export function AppStack(): ReactElement {
       <Stack.Group screenOptions={FULL_SCREEN_OPTIONS}>
         <Stack.Screen name="Session" component={SessionScreen} />
         <Stack.Screen name="QuoteCapture" component={QuoteCaptureScreen} />
-        <Stack.Screen name="Paywall" component={PaywallScreen} />
+        <Stack.Screen
+          name="Paywall"
+          component={PaywallScreen}
+          options={{ statusBarStyle: 'light' }}
+        />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="Terms" component={TermsScreen} />
       </Stack.Group>

@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { useToastTimeout } from '@/features/overlays/use-toast-timeout';
 import { useEntitlementSync } from '@/features/paywall/use-entitlement-sync';
 import { useSessionPersistence } from '@/features/sessions/use-session-persistence';
 import { useWidgetSync } from '@/features/widget/use-widget-sync';
@@ -12,6 +13,7 @@ export function BackgroundTasks(): null {
   useSessionPersistence();
   useWidgetSync();
   useDeepLinks();
+  useToastTimeout();
 
   // A kill can leave a quote photo or an exported image behind.
   useEffect(() => {

@@ -51,6 +51,8 @@ export function CameraPreview({
       device="back"
       isActive={isActive}
       outputs={[photoOutput]}
+      // Android's default preview surface cannot be clipped or drawn over.
+      implementationMode="compatible"
       // The accelerometer gives no orientation while the phone is held flat above a page.
       orientationSource="interface"
       // Any `torchMode`, "off" included, fails without a torch or a running session.

@@ -7,6 +7,8 @@ import { THEME_PALETTES, type ThemePalette } from './theme-palettes';
 export interface Theme extends ThemePalette, ThemeImages {
   id: ThemeId;
   free: boolean;
+  /** The colour of the status bar's icons. */
+  statusBarStyle: 'light' | 'dark';
   /** A faint accent, behind icons and selected content. */
   accentTintColor: string;
   dangerColor: string;
@@ -28,6 +30,7 @@ function createTheme(id: ThemeId): Theme {
   return {
     id,
     free: isFreeTheme(id),
+    statusBarStyle: palette.scheme === 'dark' ? 'light' : 'dark',
     accentTintColor: mixColors(palette.surfaceColor, palette.accentColor, 0.12),
     ...palette,
     ...DANGER_COLORS[palette.scheme],

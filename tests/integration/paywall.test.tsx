@@ -195,6 +195,16 @@ describe('Buy', () => {
     expect(screen.getByRole('heading', { name: 'Everything is unlocked' })).toBeOnTheScreen();
   });
 
+  test('a pending purchase unlocks when it is approved with the Paywall open', async () => {
+    const services = await openPaywall({ purchaseResult: 'pending' });
+    await pressButton(/^Buy/);
+    services.purchases.isEntitled = true;
+
+    await advanceTimers(3000);
+
+    expect(screen.getByRole('heading', { name: 'Everything is unlocked' })).toBeOnTheScreen();
+  });
+
   test('a purchase that cannot be stored says how to recover it', async () => {
     const { storage } = await openPaywall();
     storage.shouldFailWrites = true;

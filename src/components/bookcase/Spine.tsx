@@ -10,6 +10,8 @@ import { BLACK, WHITE } from '@/theme/themes';
 import { getDecorationShapes, traceSpine } from './spine-shapes';
 import { SpineText } from './SpineText';
 
+const SHADOW_COLOR = applyOpacity(BLACK, 0.35);
+
 const CURVATURE_STOPS = [
   { offset: 0, stopColor: BLACK, stopOpacity: 0.3 },
   { offset: 0.1, stopColor: BLACK, stopOpacity: 0 },
@@ -34,10 +36,14 @@ export const Spine = memo(function Spine({ book, scale = 1 }: SpineProps): React
   const bindingName = getBindingName(book.id, width);
   const inkColor = getInkColor(spineColor);
   const outline = traceSpine(width, height);
-  const size = { width: width * scale, height: height * scale };
+  const scaledStyle = {
+    width: width * scale,
+    height: height * scale,
+    boxShadow: `${2 * scale}px 0 ${3 * scale}px ${-scale}px ${SHADOW_COLOR}`,
+  };
 
   return (
-    <View aria-hidden style={[styles.spine, size]}>
+    <View aria-hidden style={[styles.spine, scaledStyle]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${width} ${height}`} preserveAspectRatio="none">
         <Defs>
           <LinearGradient id={gradientId}>{CURVATURE_STOPS}</LinearGradient>
@@ -80,7 +86,6 @@ const styles = StyleSheet.create({
   spine: {
     borderTopLeftRadius: 3,
     borderTopRightRadius: 3,
-    boxShadow: `2px 0 3px -1px ${applyOpacity(BLACK, 0.35)}`,
     pointerEvents: 'none',
   },
 });

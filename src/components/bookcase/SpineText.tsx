@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Text, type TextStyle } from 'react-native';
+import { PixelRatio, Platform, StyleSheet, Text, type TextStyle } from 'react-native';
 import type { Binding } from '@/logic/spine/bindings';
 import { getSpineWidth, SPINE_HEIGHTS } from '@/logic/spine/dimensions';
 import { AUTHOR_FONT, fitLettering, LINE_PITCH } from '@/logic/spine/lettering';
@@ -10,6 +10,13 @@ import { FONTS } from '@/theme/typography';
 const LINE_BOX_HEIGHT = 1.5;
 const AUTHOR_PITCH = 1.4;
 const AUTHOR_OPACITY = 0.85;
+
+/** Android rounds font sizes up to whole pixels, which would ellipsise a reduced title. */
+function scaleFontSize(fontSize: number, scale: number): number {
+  if (Platform.OS !== 'android' || scale >= 1) return fontSize * scale;
+  const pixelSize = 1 / PixelRatio.get();
+  return Math.max(pixelSize, fontSize * scale - pixelSize);
+}
 
 interface SpineTextProps {
   book: SpineBook;
@@ -75,7 +82,7 @@ export function SpineText({
       color,
       opacity,
       fontFamily: FONTS[font],
-      fontSize: fontSize * scale,
+      fontSize: scaleFontSize(fontSize, scale),
       lineHeight: lineHeight * scale,
       width: length * scale,
       maxWidth: length * scale,

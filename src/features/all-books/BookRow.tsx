@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { PressableArea } from '@/components/PressableArea';
 import { RowGroupItem } from '@/components/RowGroupItem';
+import { SelectionMark } from '@/components/SelectionMark';
 import type { Book } from '@/schemas/book';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme-context';
 import { describeBookRow } from './book-row-label';
 import { BookSummary } from './BookSummary';
-import { SelectionMark } from './SelectionMark';
 
 interface BookRowProps {
   book: Book;

@@ -1,8 +1,6 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
+import { useBackOverride } from '@/components/use-back-override';
 import type { Book } from '@/schemas/book';
-
-const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 export interface BookSelection {
   /** Null outside selection mode. It may contain books that the filter hides. */
@@ -17,15 +15,11 @@ export interface BookSelection {
 
 /** In selection mode, the system's back button and gesture end the mode and keep the screen. */
 export function useBookSelection(): BookSelection {
-  const navigation = useNavigation();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
   const endSelection = (): void => setSelectedIds(null);
   const deselectAll = (): void => setSelectedIds(new Set());
 
-  usePreventRemove(selectedIds !== null, ({ data: { action } }) => {
-    if (BACK_ACTION_TYPES.includes(action.type)) endSelection();
-    else navigation.dispatch(action);
-  });
+  useBackOverride(endSelection, selectedIds !== null);
 
   const toggleBook = useCallback((bookId: string) => {
     setSelectedIds((currentIds) => {

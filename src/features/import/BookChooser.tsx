@@ -1,5 +1,3 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
@@ -8,11 +6,11 @@ import { PressableArea } from '@/components/PressableArea';
 import { RowContent } from '@/components/RowContent';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { Section } from '@/components/Section';
+import { SelectionMark } from '@/components/SelectionMark';
 import type { TextButtonProps } from '@/components/TextButton';
 import type { BookRow } from '@/logic/import/parse-row';
 import { filterRows } from '@/logic/import/import-preview';
 import { GUTTER, SPACING } from '@/theme/metrics';
-import { useTheme } from '@/theme/theme-context';
 import { RowList } from './RowList';
 
 interface BookChooserProps {
@@ -31,7 +29,6 @@ export function BookChooser({
   footer,
   onChange,
 }: BookChooserProps): ReactElement {
-  const theme = useTheme();
   const [query, setQuery] = useState('');
   const matchingRows = useMemo(() => filterRows(rows, query), [rows, query]);
 
@@ -44,7 +41,6 @@ export function BookChooser({
 
   function renderRow(row: BookRow): ReactElement {
     const isSelected = selectedRows.includes(row);
-    const Icon = isSelected ? CircleCheck : Circle;
     return (
       <PressableArea
         role="checkbox"
@@ -59,9 +55,7 @@ export function BookChooser({
         <RowContent
           label={row.title}
           description={row.author === '' ? row.status.label : `${row.author} · ${row.status.label}`}
-          trailing={
-            <Icon size={24} color={isSelected ? theme.accentColor : theme.mutedTextColor} />
-          }
+          trailing={<SelectionMark isSelected={isSelected} />}
         />
       </PressableArea>
     );

@@ -2,9 +2,9 @@ import FileX from 'lucide-react-native/icons/file-x';
 import type { ReactElement } from 'react';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { StatusMessage } from '@/components/StatusMessage';
+import { useBackOverride } from '@/components/use-back-override';
 import { describeImportFailure, type ImportFailure } from '@/logic/import/import-error';
 import { ProgressButton } from './ProgressButton';
-import { useBackOverride } from './use-back-override';
 
 interface ImportFailureMessageProps {
   failure: ImportFailure;

@@ -2,6 +2,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { ScreenFrame } from '@/components/ScreenFrame';
+import { useBackOverride } from '@/components/use-back-override';
 import type { DateOrder } from '@/logic/import/dates';
 import { getImportNotices, type ImportNotice } from '@/logic/import/import-notices';
 import { getNewRows, type ImportPreview } from '@/logic/import/import-preview';
@@ -17,7 +18,6 @@ import { NoticeGroup } from './NoticeGroup';
 import { ReviewFooter } from './ReviewFooter';
 import { ReviewHeader } from './ReviewHeader';
 import { StatusSwitches } from './StatusSwitches';
-import { useBackOverride } from './use-back-override';
 import { useSaveImport } from './use-save-import';
 
 type Step = { name: 'summary' } | { name: 'chooser' } | { name: 'notice'; notice: ImportNotice };

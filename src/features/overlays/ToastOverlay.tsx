@@ -12,18 +12,24 @@ import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { CONTROL_TIMING } from '@/theme/motion';
 import { createThemedStyles } from '@/theme/theme-context';
 
-const TOAST_DURATION_MS = 3000;
-const ACTION_TOAST_DURATION_MS = 8000;
 /** Keeps the toast above a screen's footer button or the session bar. */
 const BOTTOM_OFFSET = 92;
 
-function ToastPill({ toast }: { toast: ToastRequest }): ReactElement {
+interface ToastOverlayProps {
+  isAboveSheet: boolean;
+}
+
+function ToastPill({
+  toast,
+  isAboveSheet,
+}: ToastOverlayProps & { toast: ToastRequest }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const interfaceStore = useInterfaceStore();
-  const position = useIsKeyboardVisible()
-    ? { top: insets.top + SPACING.sm }
-    : { bottom: insets.bottom + BOTTOM_OFFSET };
+  const position =
+    useIsKeyboardVisible() || isAboveSheet
+      ? { top: insets.top + SPACING.sm }
+      : { bottom: insets.bottom + BOTTOM_OFFSET };
   const visibleFraction = useSharedValue(0);
   const riseStyle = useAnimatedStyle(() => ({
     opacity: visibleFraction.get(),
@@ -32,10 +38,7 @@ function ToastPill({ toast }: { toast: ToastRequest }): ReactElement {
 
   useEffect(() => {
     visibleFraction.set(withTiming(1, CONTROL_TIMING));
-    const durationMs = toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS;
-    const timeoutId = setTimeout(() => interfaceStore.setState({ toast: null }), durationMs);
-    return () => clearTimeout(timeoutId);
-  }, [toast, interfaceStore, visibleFraction]);
+  }, [visibleFraction]);
 
   function runToastAction(): void {
     interfaceStore.setState({ toast: null });
@@ -61,10 +64,12 @@ function ToastPill({ toast }: { toast: ToastRequest }): ReactElement {
 }
 
 /** Every route has one, because iOS draws a modal route above any overlay at the root. */
-export function ToastOverlay(): ReactElement | null {
+export function ToastOverlay({ isAboveSheet }: ToastOverlayProps): ReactElement | null {
   const toast = useInterfaceState((state) => state.toast);
   const isFocused = useIsFocused();
-  return toast !== null && isFocused ? <ToastPill toast={toast} /> : null;
+  return toast !== null && isFocused ? (
+    <ToastPill toast={toast} isAboveSheet={isAboveSheet} />
+  ) : null;
 }
 
 const useStyles = createThemedStyles((theme) => ({

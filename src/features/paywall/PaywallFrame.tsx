@@ -1,7 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StatusBar, useWindowDimensions, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ShelfRow } from '@/components/bookcase/ShelfRow';
 import { ThemeBackground } from '@/components/bookcase/ThemeBackground';
@@ -45,7 +44,6 @@ export function PaywallFrame({
   onClose,
 }: PaywallFrameProps): ReactElement {
   const styles = useStyles();
-  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const contentWidth = useContentWidth();
@@ -60,7 +58,6 @@ export function PaywallFrame({
 
   return (
     <View onAccessibilityEscape={onClose} style={[styles.screen, { paddingTop: insets.top }]}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       {/* The wall does not scroll, so the status bar always has a dark background. */}
       <View style={[styles.wall, { height: insets.top + heroHeight }]}>
         <ThemeContext value={HERO_THEME}>

@@ -2,11 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { Plan } from '@/services/purchases';
 import { useInterfaceStore, useLibraryStore, useServices } from '@/state/app-context';
+import { useTier } from '@/state/library-hooks';
 import { checkEntitlement } from '@/state/purchase-actions';
 import { useShowToast } from '@/state/use-show-toast';
 import { OUTCOME_MESSAGES, type BillingOutcome } from './paywall-text';
 import { useBilling, type Billing } from './use-billing';
 import { useProducts, type ProductsQuery } from './use-products';
+
+const APPROVAL_POLL_INTERVAL_MS = 3000;
 
 export interface PaywallController {
   productsQuery: ProductsQuery;
@@ -38,6 +41,16 @@ export function usePaywall(): PaywallController {
   useEffect(() => {
     void checkEntitlement(store, purchases);
   }, [store, purchases]);
+
+  const isAwaitingApproval = useTier() === 'free' && lastOutcome === 'pending';
+  useEffect(() => {
+    if (!isAwaitingApproval) return;
+    const intervalId = setInterval(
+      () => checkEntitlement(store, purchases),
+      APPROVAL_POLL_INTERVAL_MS,
+    );
+    return () => clearInterval(intervalId);
+  }, [isAwaitingApproval, store, purchases]);
 
   function retryConnection(): void {
     setLastOutcome(null);

@@ -2,6 +2,8 @@ import { useImperativeHandle, useMemo, useState, type ReactElement, type Ref } f
 import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useDerivedValue } from 'react-native-reanimated';
+import { useAutoScroll } from '@/components/scroll/use-auto-scroll';
+import { useTrackedScroll } from '@/components/scroll/use-tracked-scroll';
 import type { BookMove } from '@/logic/book-moves';
 import {
   computeBookcaseLayout,
@@ -14,14 +16,13 @@ import type { Shelf } from '@/schemas/shelf';
 import { useShelfContents } from '@/state/library-hooks';
 import { useDragValues } from './drag/drag-values';
 import { LiftedSpine } from './drag/LiftedSpine';
-import { useAutoScroll } from './drag/use-auto-scroll';
+import { useEdgeSpeed } from './drag/use-edge-speed';
 import { useDragLifecycle } from './drag/use-drag-lifecycle';
 import { useReflow } from './drag/use-reflow';
 import { useShelfGesture } from './drag/use-shelf-gesture';
 import { MountedRows } from './MountedRows';
 import { ScrollEdge } from './ScrollEdge';
 import { getHeaderHeight, ShelfHeader } from './ShelfHeader';
-import { useBookcaseScroll } from './use-bookcase-scroll';
 import { useReveal } from './use-reveal';
 
 /** Rows are mounted at least this far above and below the viewport. */
@@ -53,8 +54,9 @@ export function Bookcase({
   const window = useWindowDimensions();
   const [viewportHeight, setViewportHeight] = useState(window.height);
   const contents = useShelfContents();
-  const scroll = useBookcaseScroll();
-  const { scrollViewRef, scrollHandler, scrollOffset, coarseOffset } = scroll;
+  const scroll = useTrackedScroll(ROW_HEIGHT);
+  const { scrollViewRef, scrollHandler, scrollOffset } = scroll;
+  const coarseOffset = scroll.firstVisibleIndex * ROW_HEIGHT;
   const rowWidth = getRowWidth(width);
   const headerHeight = getHeaderHeight(window.fontScale);
 
@@ -84,7 +86,8 @@ export function Bookcase({
   const isDragging = liftedBook !== undefined;
   const gesture = useShelfGesture({ values, area, scroll, lifecycle, onOpenBook });
   useReflow(values, area, scrollOffset);
-  useAutoScroll({ values, scroll, isDragging, viewportHeight, contentHeight });
+  const speed = useEdgeSpeed(values, viewportHeight);
+  useAutoScroll(scroll, { isDragging, speed, maxOffset: contentHeight - viewportHeight });
 
   const reveal = useReveal(layout, scroll, viewportHeight - bottomPadding);
   useImperativeHandle(ref, () => ({

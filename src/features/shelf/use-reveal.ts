@@ -1,16 +1,16 @@
 import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
+import type { TrackedScroll } from '@/components/scroll/use-tracked-scroll';
 import { findBookRow, type BookcaseLayout } from '@/logic/layout/bookcase-layout';
 import { ROW_HEIGHT } from '@/logic/layout/row-layout';
 import { useInterfaceState, useInterfaceStore } from '@/state/app-context';
 import type { RevealRequest } from '@/state/interface-store';
 import { REVEAL_DURATION_MS } from './RevealEffect';
-import type { BookcaseScroll } from './use-bookcase-scroll';
 
 /** Scrolls to the book of the current `RevealRequest`, and returns the request until its effect ends. */
 export function useReveal(
   layout: BookcaseLayout,
-  { scrollViewRef, scrollOffset }: BookcaseScroll,
+  { scrollViewRef, scrollOffset }: TrackedScroll,
   viewportHeight: number,
 ): RevealRequest | null {
   const interfaceStore = useInterfaceStore();

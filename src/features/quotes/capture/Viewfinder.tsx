@@ -1,10 +1,10 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StatusBar, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { CameraHandle } from '@/services/camera';
 import { useServices } from '@/state/app-context';
 import { RADIUS, SPACING } from '@/theme/metrics';
-import { ThemeContext } from '@/theme/theme-context';
+import { ThemeContext, useTheme } from '@/theme/theme-context';
 import { CaptureFrame } from './CaptureFrame';
 import { FocusArea } from './FocusArea';
 import { FramingGuide } from './FramingGuide';
@@ -33,6 +33,16 @@ function useIsInForeground(): boolean {
   return isInForeground;
 }
 
+/** The viewfinder is dark in every theme, and shares its route with steps that are not. */
+function useLightStatusBar(): void {
+  const navigation = useNavigation();
+  const { statusBarStyle } = useTheme();
+  useEffect(() => {
+    navigation.setOptions({ statusBarStyle: 'light' });
+    return () => navigation.setOptions({ statusBarStyle });
+  }, [navigation, statusBarStyle]);
+}
+
 export function Viewfinder({
   hasPermission,
   scanStatus,
@@ -49,6 +59,7 @@ export function Viewfinder({
   const isInForeground = useIsInForeground();
   const isRecognizing = scanStatus === 'recognizing';
   const isActive = isFocused && isInForeground && !isRecognizing;
+  useLightStatusBar();
 
   const shutterBar = (
     <ShutterBar
@@ -63,7 +74,6 @@ export function Viewfinder({
 
   return (
     <ThemeContext value={VIEWFINDER_THEME}>
-      {isFocused && <StatusBar barStyle="light-content" />}
       <CaptureFrame isScrollable={false} footer={shutterBar}>
         <View style={styles.cameraImage}>
           {hasPermission && (

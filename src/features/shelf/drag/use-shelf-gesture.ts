@@ -6,7 +6,7 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue, type DerivedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { BookcaseScroll } from '@/features/shelf/use-bookcase-scroll';
+import type { TrackedScroll } from '@/components/scroll/use-tracked-scroll';
 import { findSpineAt, type DragArea, type DragSpine } from '@/logic/layout/drag-area';
 import { isSamePosition } from '@/logic/layout/drop-target';
 import { ROW_INSET } from '@/logic/layout/row-layout';
@@ -22,7 +22,7 @@ const SCROLL_STOP_MS = 80;
 interface ShelfGestureOptions {
   values: DragValues;
   area: DerivedValue<DragArea>;
-  scroll: BookcaseScroll;
+  scroll: TrackedScroll;
   lifecycle: DragLifecycle;
   onOpenBook(bookId: string): void;
 }

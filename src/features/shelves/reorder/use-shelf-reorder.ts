@@ -7,11 +7,12 @@ import {
   type DerivedValue,
   type SharedValue,
 } from 'react-native-reanimated';
+import { useAutoScroll } from '@/components/scroll/use-auto-scroll';
+import { useTrackedScroll, type TrackedScroll } from '@/components/scroll/use-tracked-scroll';
 import { getAutoScrollSpeed } from '@/logic/layout/auto-scroll';
 import { moveItem } from '@/logic/shelf-moves';
 import { useTable } from '@/state/library-hooks';
 import { useLiftedShelf, type LiftedShelf } from './use-lifted-shelf';
-import { useListScroll, type ListScroll } from './use-list-scroll';
 
 /** A card lifted inside an edge zone scrolls only after it moves this far towards that edge. */
 const MIN_AUTO_SCROLL_TRANSLATION = 8;
@@ -28,7 +29,7 @@ interface DragOrigin {
 
 export interface ShelfReorder extends LiftedShelf {
   slotHeight: number;
-  scroll: ListScroll;
+  scroll: TrackedScroll;
   /** Null unless a finger holds a card. */
   origin: SharedValue<DragOrigin | null>;
   /** The finger's movement on the screen since the lift. */
@@ -57,7 +58,8 @@ export function useShelfReorder(slotHeight: number, viewportHeight: number): She
     return Math.sign(speed) * translationY.get() < MIN_AUTO_SCROLL_TRANSLATION ? 0 : speed;
   });
   const maxAutoScrollOffset = listHeight - viewportHeight;
-  const scroll = useListScroll({ slotHeight, isDragging, autoScrollSpeed, maxAutoScrollOffset });
+  const scroll = useTrackedScroll(slotHeight);
+  useAutoScroll(scroll, { isDragging, speed: autoScrollSpeed, maxOffset: maxAutoScrollOffset });
   const { scrollOffset } = scroll;
 
   const heldCardTop = useDerivedValue(() => {

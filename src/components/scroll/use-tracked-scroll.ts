@@ -10,24 +10,24 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { ROW_HEIGHT } from '@/logic/layout/row-layout';
 
-export interface BookcaseScroll {
+export interface TrackedScroll {
   scrollViewRef: AnimatedRef<Animated.ScrollView>;
   scrollHandler: ScrollHandlerProcessed;
   scrollOffset: SharedValue<number>;
   /** The last time at which the content moved by momentum. */
   momentumAt: SharedValue<number>;
-  /** `scrollOffset` rounded down to a multiple of `ROW_HEIGHT`, as React state. */
-  coarseOffset: number;
+  /** The number of whole rows in `scrollOffset`, as React state. */
+  firstVisibleIndex: number;
 }
 
-export function useBookcaseScroll(): BookcaseScroll {
+/** Follows a scroll view on the UI thread, and renders once per `rowHeight` points scrolled. */
+export function useTrackedScroll(rowHeight: number): TrackedScroll {
   const scrollViewRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useSharedValue(0);
   const hasMomentum = useSharedValue(false);
   const momentumAt = useSharedValue(0);
-  const [coarseOffset, setCoarseOffset] = useState(0);
+  const [firstVisibleIndex, setFirstVisibleIndex] = useState(0);
 
   const scrollHandler = useAnimatedScrollHandler({
     onScroll: (event) => {
@@ -39,11 +39,11 @@ export function useBookcaseScroll(): BookcaseScroll {
   });
 
   useAnimatedReaction(
-    () => Math.max(0, Math.floor(scrollOffset.get() / ROW_HEIGHT)) * ROW_HEIGHT,
-    (offset, previousOffset) => {
-      if (offset !== (previousOffset ?? 0)) scheduleOnRN(setCoarseOffset, offset);
+    () => Math.max(0, Math.floor(scrollOffset.get() / rowHeight)),
+    (index, previousIndex) => {
+      if (index !== (previousIndex ?? 0)) scheduleOnRN(setFirstVisibleIndex, index);
     },
   );
 
-  return { scrollViewRef, scrollHandler, scrollOffset, momentumAt, coarseOffset };
+  return { scrollViewRef, scrollHandler, scrollOffset, momentumAt, firstVisibleIndex };
 }
