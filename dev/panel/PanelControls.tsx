@@ -5,6 +5,8 @@ import { STORE_BEHAVIORS } from '../browser/url-parameters';
 import { SCENARIOS } from '../scenarios/load-scenario';
 
 const MINUTE_MS = 60_000;
+/** The time that a backgrounded app gets to write before it is killed. */
+const BACKGROUND_WRITE_MS = 200;
 const CLOCK_STEPS_MS = {
   '+1 minute': MINUTE_MS,
   '+35 minutes': 35 * MINUTE_MS,
@@ -31,6 +33,18 @@ function getControlGroups(
     lifecycle.emitEvent('active');
   }
 
+  const storeBehaviorName = Object.entries(STORE_BEHAVIORS).find(([, behavior]) =>
+    Object.entries(behavior).every(([field, value]) => Reflect.get(purchases, field) === value),
+  )?.[0];
+
+  /** Returns the URL query that keeps the store and permission switches across a restart. */
+  function getSwitchQuery(): string {
+    const denials = Object.entries(permissions.statuses)
+      .filter(([, status]) => status === 'blocked')
+      .map(([name]) => `${name}=denied`);
+    return [`store=${storeBehaviorName}`, ...denials].join('&');
+  }
+
   function createPermissionControl(name: PermissionName): Control {
     const isOn = permissions.statuses[name] === 'blocked';
     return {
@@ -48,9 +62,7 @@ function getControlGroups(
     })),
     Store: Object.entries(STORE_BEHAVIORS).map(([label, behavior]) => ({
       label,
-      isOn: Object.entries(behavior).every(
-        ([field, value]) => Reflect.get(purchases, field) === value,
-      ),
+      isOn: label === storeBehaviorName,
       onPress: () => Object.assign(purchases, behavior),
     })),
     Account: [
@@ -60,13 +72,23 @@ function getControlGroups(
         onPress: () => runWhileInBackground(() => (purchases.isEntitled = true)),
       },
       {
-        label: 'lapsed',
+        label: 'not subscribed',
         isOn: !purchases.isEntitled,
         onPress: () => runWhileInBackground(() => (purchases.isEntitled = false)),
       },
     ],
     App: [
-      { label: 'restart', onPress: () => restartApp('') },
+      { label: 'restart', onPress: () => restartApp(getSwitchQuery()) },
+      {
+        label: 'kill for 35 minutes',
+        onPress: () => {
+          lifecycle.emitEvent('background');
+          setTimeout(() => {
+            clock.advanceClock(35 * MINUTE_MS);
+            restartApp(getSwitchQuery());
+          }, BACKGROUND_WRITE_MS);
+        },
+      },
       {
         label: 'reinstall',
         onPress: () => restartApp(`scenario=fresh&tier=${purchases.isEntitled ? 'plus' : 'free'}`),
