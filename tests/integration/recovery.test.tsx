@@ -55,3 +55,12 @@ test('"Try again" recovers from an error thrown in a component', async () => {
 
   expect(getSpine('Moon Harbor')).toBeOnTheScreen();
 });
+
+test('no reset is offered while the whole storage is unreadable', async () => {
+  const services = await createDevice({ books: [createBook()] });
+  services.storage.shouldFailReads = true;
+
+  await launchApp(services);
+
+  expect(screen.getByRole('button')).toHaveAccessibleName('Retry');
+});

@@ -70,6 +70,10 @@ test('book form', async ({ page }) => {
 test('storage recovery', async ({ page }) => {
   await openThemedApp(page, 'scenario=sample&storage=unreadable');
   await captureScreen(page, 'recovery');
-  await tapButton(page, /^Reset /);
+  await page.evaluate(() => window.previewServices.storage.setMany({ quotes: 'damaged' }));
+  await page.reload();
+  await page.getByText('Couldn’t open your quotes').waitFor();
+  await captureScreen(page, 'recovery-damaged');
+  await tapButton(page, 'Reset quotes');
   await captureScreen(page, 'recovery-confirmation');
 });

@@ -5,7 +5,7 @@ import { Button } from '@/components/Button';
 import { FieldError } from '@/components/FieldError';
 import { StatusMessage } from '@/components/StatusMessage';
 import type { TableName } from '@/schemas/library';
-import { useLibraryStore } from '@/state/app-context';
+import { useLibraryState, useLibraryStore } from '@/state/app-context';
 import type { TableReadError } from '@/state/library-store';
 import { FailurePage } from './FailurePage';
 
@@ -45,6 +45,16 @@ export function StorageRecovery({ error }: { error: TableReadError }): ReactElem
   const [hasAttemptFailed, setHasAttemptFailed] = useState(false);
   const { name, resetResult } = TABLE_TEXT[error.tableName];
 
+  // Several unreadable tables mean a fault of the storage itself, which a reset cannot repair.
+  const canReset = useLibraryState(
+    (state) => state.readErrors.filter(({ reason }) => reason === 'unreadable').length <= 1,
+  );
+
+  async function resetIfStillFailing(): Promise<void> {
+    await store.loadAll();
+    await store.resetTable(error.tableName);
+  }
+
   async function attemptRecovery(recovery: Promise<void>): Promise<void> {
     setHasAttemptFailed(false);
     await Promise.allSettled([recovery]);
@@ -58,7 +68,7 @@ export function StorageRecovery({ error }: { error: TableReadError }): ReactElem
 
   const failureNote = (
     <FieldError
-      message={hasAttemptFailed ? 'That didn’t work. Nothing has been changed.' : undefined}
+      message={hasAttemptFailed ? 'That didn’t work. Try restarting your phone.' : undefined}
       isCentered
     />
   );
@@ -75,7 +85,7 @@ export function StorageRecovery({ error }: { error: TableReadError }): ReactElem
         <Button
           label={`Yes, reset ${name}`}
           variant="danger"
-          onPress={() => attemptRecovery(store.resetTable(error.tableName))}
+          onPress={() => attemptRecovery(resetIfStillFailing())}
         />
         <Button label="Cancel" variant="secondary" onPress={() => showConfirmation(false)} />
       </FailurePage>
@@ -91,7 +101,13 @@ export function StorageRecovery({ error }: { error: TableReadError }): ReactElem
       />
       {failureNote}
       <Button label="Retry" onPress={() => attemptRecovery(store.loadAll())} />
-      <Button label={`Reset ${name}`} variant="secondary" onPress={() => showConfirmation(true)} />
+      {canReset && (
+        <Button
+          label={`Reset ${name}`}
+          variant="secondary"
+          onPress={() => showConfirmation(true)}
+        />
+      )}
     </FailurePage>
   );
 }
