@@ -25,15 +25,27 @@ export function appendBook(library: Library, details: BookDetails, now: number):
   return { ...library, books: [...library.books, book] };
 }
 
+/** Returns when a session last reached the final page of `book` before `finishedAt`. */
+function findEarlierFinish({ sessions }: Library, book: Book, finishedAt: number): number | null {
+  const finishTimes = sessions
+    .filter(({ bookId, endPage }) => bookId === book.id && endPage === book.pageCount)
+    .map(({ startedAt, endedAt }) => endedAt ?? startedAt)
+    .filter((time) => time < finishedAt);
+  return finishTimes.length === 0 ? null : Math.max(...finishTimes);
+}
+
+/** If `update` takes back the finish of a second reading, the book keeps its earlier finish. */
 export function updateBook(
   library: Library,
   bookId: string,
   update: (book: Book) => Book,
 ): Library {
-  return {
-    ...library,
-    books: replaceRecord(library.books, update(getRecord(library.books, bookId))),
-  };
+  const previousBook = getRecord(library.books, bookId);
+  let book = update(previousBook);
+  if (book.finishedAt === null && previousBook.finishedAt !== null) {
+    book = { ...book, finishedAt: findEarlierFinish(library, book, previousBook.finishedAt) };
+  }
+  return { ...library, books: replaceRecord(library.books, book) };
 }
 
 /** A changed `shelfId` moves the book to the end of that shelf. */

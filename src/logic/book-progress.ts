@@ -1,4 +1,5 @@
 import type { Book } from '@/schemas/book';
+import { getDefaultThickness } from './spine/dimensions';
 
 export type ReadingStatus = 'unread' | 'reading' | 'finished';
 
@@ -45,6 +46,13 @@ export function setPageCount(book: Book, pageCount: number, now: number): Book {
     ? pageCount
     : Math.min(book.currentPage, pageCount);
   return { ...applyProgress(book, currentPage, pageCount, now), isPageCountEstimated: false };
+}
+
+/** Like `setPageCount`, but a thickness that came from the estimate follows the real count. */
+export function replaceEstimatedPageCount(book: Book, pageCount: number, now: number): Book {
+  const isThicknessDerived = book.thickness === getDefaultThickness(book.pageCount);
+  const thickness = isThicknessDerived ? getDefaultThickness(pageCount) : book.thickness;
+  return { ...setPageCount(book, pageCount, now), thickness };
 }
 
 /** Returns to page 0 and keeps `finishedAt`. */

@@ -6,7 +6,7 @@ import {
   type BookDetails,
 } from '@/logic/book-changes';
 import { moveBooks, type ShelfPosition } from '@/logic/book-order';
-import { restartBook, setCurrentPage, setPageCount } from '@/logic/book-progress';
+import { replaceEstimatedPageCount, restartBook, setCurrentPage } from '@/logic/book-progress';
 import { findRecord } from '@/logic/records';
 import { assertCanAddBooks } from '@/logic/tier-limits';
 import type { LibraryStore } from './library-store';
@@ -52,7 +52,7 @@ export function savePageCount(
   pageCount: number,
 ): Promise<void> {
   return store.commit((library, { now }) =>
-    updateBook(library, bookId, (book) => setPageCount(book, pageCount, now)),
+    updateBook(library, bookId, (book) => replaceEstimatedPageCount(book, pageCount, now)),
   );
 }
 

@@ -4,8 +4,10 @@ import {
   applyBookDetails,
   describeBookRemoval,
   removeBooks,
+  updateBook,
 } from '@/logic/book-changes';
 import { getShelfBooks, moveBooks } from '@/logic/book-order';
+import { setCurrentPage } from '@/logic/book-progress';
 import { addBook } from '@/state/book-actions';
 import {
   createBook,
@@ -58,6 +60,20 @@ test('applyBookDetails moves a book to the end of a different shelf', () => {
   );
 
   expect(getShelfTitles(changedLibrary, 'shelf-2')).toEqual(['D', 'A']);
+});
+
+test.each([
+  ['a second finish restores the first', 2000, 1000],
+  ['the only finish clears finishedAt', 1000, null],
+])('correcting %s', (_description, finishedAt, expectedFinishedAt) => {
+  const finishedLibrary = createLibrary({
+    books: [createBook({ id: 'A', currentPage: 300, finishedAt })],
+    sessions: [createSession({ id: '1', bookId: 'A', endPage: 300, endedAt: 1000 })],
+  });
+
+  const { books } = updateBook(finishedLibrary, 'A', (book) => setCurrentPage(book, 20, NOW));
+
+  expect(books[0].finishedAt).toBe(expectedFinishedAt);
 });
 
 test('moveBooks rejects an unknown shelf', () => {

@@ -1,6 +1,7 @@
 import {
   getProgressPercent,
   getReadingStatus,
+  replaceEstimatedPageCount,
   restartBook,
   setCurrentPage,
   setPageCount,
@@ -67,3 +68,15 @@ test.each([
 test('getProgressPercent stays below 100 before the last page', () => {
   expect(getProgressPercent({ currentPage: 999, pageCount: 1000 })).toBe(99);
 });
+
+test.each([
+  [3, 10],
+  [5, 5],
+])(
+  'replacing an estimate of 300 pages with 1,200 turns thickness %i into %i',
+  (thickness, expectedThickness) => {
+    const book = createBook({ isPageCountEstimated: true, thickness });
+
+    expect(replaceEstimatedPageCount(book, 1200, NOW).thickness).toBe(expectedThickness);
+  },
+);
