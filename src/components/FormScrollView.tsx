@@ -30,9 +30,9 @@ export function FormScrollView({
   function revealFocusedField(): void {
     if (contentRef.current === null) return;
     focusedFieldRef.current?.measureLayout(contentRef.current, (_left, top, _width, height) => {
-      const requiredOffset = Math.min(top, top + height + SPACING.md - viewportHeightRef.current);
-      if (requiredOffset > scrollOffsetRef.current)
-        scrollViewRef.current?.scrollTo({ y: requiredOffset });
+      const minOffset = top + height + SPACING.md - viewportHeightRef.current;
+      const offset = Math.min(top, Math.max(minOffset, scrollOffsetRef.current));
+      if (offset !== scrollOffsetRef.current) scrollViewRef.current?.scrollTo({ y: offset });
     });
   }
 

@@ -1,23 +1,6 @@
-import { useEffect, useState } from 'react';
-import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '@/theme/metrics';
-
-// Android reports the keyboard only after it has moved.
-const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
-const HIDE_EVENT = Platform.OS === 'ios' ? 'keyboardWillHide' : 'keyboardDidHide';
-
-export function useIsKeyboardVisible(): boolean {
-  const [isVisible, setIsVisible] = useState(() => Keyboard.isVisible());
-  useEffect(() => {
-    const subscriptions = [
-      Keyboard.addListener(SHOW_EVENT, () => setIsVisible(true)),
-      Keyboard.addListener(HIDE_EVENT, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach((subscription) => subscription.remove());
-  }, []);
-  return isVisible;
-}
+import { useIsKeyboardVisible } from './use-keyboard';
 
 /** Returns the padding that keeps a screen's last element clear of the home bar or the keyboard. */
 export function useBottomPadding(): number {

@@ -3,6 +3,7 @@ import {
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
 import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastOverlay } from '@/features/overlays/ToastOverlay';
 import { AllBooksScreen } from '@/screens/AllBooksScreen';
 import { BookDetailScreen } from '@/screens/BookDetailScreen';
@@ -45,6 +46,7 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   animation: 'none',
 };
 
+/** Each route measures its own insets: iOS detaches the root view under a full-screen modal. */
 function renderScreenLayout({
   children,
   options,
@@ -53,10 +55,10 @@ function renderScreenLayout({
   options: NativeStackNavigationOptions;
 }): ReactElement {
   return (
-    <>
+    <SafeAreaProvider>
       {children}
       <ToastOverlay isAboveSheet={options.presentation === SHEET_OPTIONS.presentation} />
-    </>
+    </SafeAreaProvider>
   );
 }
 

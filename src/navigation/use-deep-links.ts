@@ -65,7 +65,7 @@ export function useDeepLinks(): void {
   });
 
   const openUrl = useEffectEvent(async (url: string) => {
-    // Dismissing a confirmation would answer it, which can drop unsaved reading time.
+    // Only the reader answers a confirmation.
     if (interfaceStore.getState().dialog?.content.kind === 'confirmation') return;
     // A changed form under a picker needs to open its own dialog.
     await dismissDialog();

@@ -13,6 +13,8 @@ export interface Confirmation {
   /** Defaults to "Cancel". */
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** When true, only the two buttons close the dialog. */
+  requiresAnswer?: boolean;
 }
 
 export interface ChoiceOption<Value> {

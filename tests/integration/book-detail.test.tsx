@@ -49,6 +49,7 @@ test('"I finished the book" shows the date', async () => {
 
   await pressButton('Update page');
   await pressButton('I finished the book');
+  await pressButton('Save');
 
   expect(screen.getByText('Finished 8 Jan 2027')).toBeOnTheScreen();
 });

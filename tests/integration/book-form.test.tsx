@@ -201,3 +201,13 @@ test('a declined page count below the current page writes nothing', async () => 
 
   expect(storage.writtenKeys).toEqual([]);
 });
+
+test('a second tap on "Save and add another" shows no errors on the next form', async () => {
+  await renderApp();
+  await fillNewBook();
+
+  await pressButton('Save and add another');
+  await pressButton('Save and add another');
+
+  expect(screen.queryAllByRole('alert')).toEqual([]);
+});

@@ -216,16 +216,28 @@ describe('the free limit', () => {
     expect(screen.getByText('0 of 1 chosen')).toBeOnTheScreen();
   });
 
+  test('a widget link asks before it discards chosen books', async () => {
+    const services = await openFile(createNumberedFile(26), { tier: 'free' });
+    await pressButton('Choose 25');
+    await pressButton('Choose the first 25');
+
+    services.links.emitEvent('spinery://upgrade');
+    await advanceTimers();
+    await pressButton('Keep editing');
+
+    expect(screen.getByText('25 of 25 chosen')).toBeOnTheScreen();
+  });
+
   test('a full shelf offers only the upgrade', async () => {
     await openFile(FILE_TEXT, { books: createNumberedBooks(25) });
 
-    expect(screen.getByRole('button', { name: 'Get Plus' })).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Get Spinery Plus' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Choose/ })).toBeNull();
   });
 
   test('after an upgrade the same preview offers every book', async () => {
     const services = await openFile(createNumberedFile(26), { tier: 'free' });
-    await pressButton('Get Plus');
+    await pressButton('Get Spinery Plus');
     services.purchases.isEntitled = true;
 
     await pressButton(/^Restore/);

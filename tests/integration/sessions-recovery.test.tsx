@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/fake-services';
 import {
   advanceTimers,
@@ -55,6 +55,15 @@ test.each([
   await pressButton(answer);
 
   expectPausedAt(expectedText);
+});
+
+test('the question cannot be dismissed without an answer', async () => {
+  await killAndRelaunch(await renderRunningSession(10), 35);
+
+  fireEvent(screen.getByText(/Were you reading/), 'accessibilityEscape');
+  await advanceTimers();
+
+  expect(screen.getByText(/Were you reading/)).toBeOnTheScreen();
 });
 
 test('the question is not repeated at the next launch', async () => {

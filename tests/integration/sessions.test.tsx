@@ -187,6 +187,7 @@ describe('End', () => {
     await pressButton('End');
 
     await pressButton('I finished the book');
+    await pressButton('Save session');
 
     expect(screen.getByRole('status')).toHaveTextContent('You finished Moon Harbor');
     expect(screen.getByText('Finished 8 Jan 2027')).toBeOnTheScreen();

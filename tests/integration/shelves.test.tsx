@@ -63,7 +63,7 @@ describe('adding a shelf', () => {
     expect(screen.getByLabelText('Name')).toHaveDisplayValue('Poetry');
   });
 
-  test.each(['Add shelf', 'See Spinery Plus'])(
+  test.each(['Add shelf', 'Get Spinery Plus'])(
     'on the free tier, "%s" opens the Paywall',
     async (buttonName) => {
       await renderShelves({ tier: 'free' });

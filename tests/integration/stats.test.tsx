@@ -115,7 +115,7 @@ describe('after a lapse', () => {
   test('open Stats lead to the Paywall', async () => {
     await lapseSubscription(await renderStats());
 
-    await pressButton('See Spinery Plus');
+    await pressButton('Get Spinery Plus');
 
     expect(queryPaywall()).toBeOnTheScreen();
   });

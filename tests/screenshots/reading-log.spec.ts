@@ -40,6 +40,7 @@ test('session', async ({ page }) => {
   await fillField(page, 'End page', '231');
   await captureScreen(page, 'session-end');
   await tapButton(page, 'I finished the book');
+  await tapButton(page, 'Save session');
   await getButton(page, 'Read again').waitFor();
   await captureScreen(page, 'session-book-finished');
 });
@@ -85,6 +86,7 @@ test('empty log and longest text', async ({ page }) => {
   await tapButton(page, 'End');
   await captureScreen(page, 'session-end-duration');
   await tapButton(page, 'I finished the book');
+  await tapButton(page, 'Save session');
   await tapButton(page, 'Back');
   await page.getByRole('status').waitFor({ state: 'detached' });
   await openMenuItem(page, 'Stats');
@@ -103,6 +105,6 @@ test('stats', async ({ page }) => {
     window.previewServices.purchases.isEntitled = false;
     window.previewServices.lifecycle.emitEvent('active');
   });
-  await getButton(page, 'See Spinery Plus').waitFor();
+  await getButton(page, 'Get Spinery Plus').waitFor();
   await captureScreen(page, 'stats-locked');
 });

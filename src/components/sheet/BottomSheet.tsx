@@ -16,11 +16,13 @@ import { IsOnSurfaceContext } from '@/components/field-styles';
 import { FormScrollView } from '@/components/FormScrollView';
 import { IconButton } from '@/components/IconButton';
 import { useBottomPadding } from '@/components/use-bottom-padding';
+import { useIsHeightConstrained } from '@/components/use-keyboard';
 import { applyOpacity } from '@/logic/color';
-import { GUTTER, RADIUS, SPACING, TABLET_BREAKPOINT } from '@/theme/metrics';
+import { GUTTER, MIN_TOUCH_SIZE, RADIUS, SPACING, TABLET_BREAKPOINT } from '@/theme/metrics';
 import { SHEET_CLOSE_TIMING } from '@/theme/motion';
 import { createThemedStyles } from '@/theme/theme-context';
 import { BLACK } from '@/theme/themes';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import type { SheetController } from './use-sheet';
 
 const DISMISS_DISTANCE = 90;
@@ -29,6 +31,7 @@ const TABLET_SLIDE_DISTANCE = 32;
 interface BottomSheetProps {
   controller: SheetController;
   title: string;
+  hasCloseButton?: boolean;
   /** Stays above the home bar and the keyboard while `children` scroll. */
   footer?: ReactNode;
   children: ReactNode;
@@ -38,6 +41,7 @@ interface BottomSheetProps {
 export function BottomSheet({
   controller,
   title,
+  hasCloseButton = true,
   footer,
   children,
 }: BottomSheetProps): ReactElement {
@@ -45,6 +49,7 @@ export function BottomSheet({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
+  const isHeightConstrained = useIsHeightConstrained();
   const window = useWindowDimensions();
   const isTablet = Math.min(window.width, window.height) >= TABLET_BREAKPOINT;
   const sheetHeight = useSharedValue(window.height);
@@ -88,13 +93,13 @@ export function BottomSheet({
           style={[styles.sheet, isTablet ? styles.tabletSheet : { paddingBottom }, slideStyle]}
         >
           <GestureDetector gesture={dragGesture}>
-            <View style={styles.header}>
+            <View style={[styles.header, isHeightConstrained && styles.hidden]}>
               {!isTablet && <View style={styles.handle} />}
               <View style={styles.titleRow}>
                 <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
                   {title}
                 </AppText>
-                <IconButton icon={X} label="Close" onPress={dismiss} />
+                {hasCloseButton && <IconButton icon={X} label="Close" onPress={dismiss} />}
               </View>
             </View>
           </GestureDetector>
@@ -106,12 +111,14 @@ export function BottomSheet({
           {footer && <View style={styles.footer}>{footer}</View>}
         </Animated.View>
       </View>
+      <DoubleTapGuard />
     </KeyboardAvoidingView>
   );
 }
 
 const useStyles = createThemedStyles((theme) => ({
   fill: { flex: 1 },
+  hidden: { display: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, backgroundColor: applyOpacity(BLACK, 0.55) },
   frame: {
     flex: 1,
@@ -148,7 +155,12 @@ const useStyles = createThemedStyles((theme) => ({
     borderRadius: RADIUS.pill,
     backgroundColor: theme.borderColor,
   },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  titleRow: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+  },
   scrollView: { flexGrow: 0 },
   content: { gap: SPACING.md, paddingHorizontal: GUTTER, paddingVertical: SPACING.xs },
   footer: { gap: SPACING.sm, paddingHorizontal: GUTTER, paddingTop: SPACING.md },

@@ -1,7 +1,7 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/IconButton';
 import { ScreenFrame } from '@/components/ScreenFrame';
 import { TextButton } from '@/components/TextButton';
@@ -22,6 +22,9 @@ export function AllBooksFrame({
   selection: { selectedIds, startSelection, endSelection, selectBooks, deselectAll },
   children,
 }: AllBooksFrameProps): ReactElement {
+  // Large text needs the width that would centre the title.
+  const isTitleCentered = useWindowDimensions().fontScale <= 1 && Platform.OS !== 'android';
+
   if (selectedIds === null) {
     return (
       <ScreenFrame
@@ -43,7 +46,7 @@ export function AllBooksFrame({
       title={`${formatInteger(selectedBooks.length)} selected`}
       isScrollable={false}
       leading={
-        <View style={styles.leading}>
+        <View style={isTitleCentered && styles.leading}>
           <IconButton icon={X} label="Cancel selection" onPress={endSelection} />
         </View>
       }
@@ -73,6 +76,6 @@ export function AllBooksFrame({
 const BAR_BUTTON_WIDTH = 80;
 
 const styles = StyleSheet.create({
-  leading: { minWidth: Platform.OS === 'android' ? 0 : BAR_BUTTON_WIDTH },
+  leading: { minWidth: BAR_BUTTON_WIDTH },
   trailing: { minWidth: BAR_BUTTON_WIDTH, alignItems: 'flex-end' },
 });

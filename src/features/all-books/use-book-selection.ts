@@ -19,7 +19,7 @@ export function useBookSelection(): BookSelection {
   const endSelection = (): void => setSelectedIds(null);
   const deselectAll = (): void => setSelectedIds(new Set());
 
-  useBackOverride(endSelection, selectedIds !== null);
+  useBackOverride(endSelection, { isEnabled: selectedIds !== null });
 
   const toggleBook = useCallback((bookId: string) => {
     setSelectedIds((currentIds) => {

@@ -21,16 +21,16 @@ export function ProgressSheet({ book }: { book: Book }): ReactElement {
   const sheet = useSheet(() => text === String(book.currentPage) || askToDiscardChanges());
   const { page, error } = parsePage(text, book.pageCount);
 
-  async function savePage(currentPage: number | undefined): Promise<void> {
-    if (currentPage === undefined) return;
-    if (await runAction(() => saveCurrentPage(store, book.id, currentPage))) await sheet.close();
+  async function saveAndClose(): Promise<void> {
+    if (page === undefined) return;
+    if (await runAction(() => saveCurrentPage(store, book.id, page))) await sheet.close();
   }
 
   return (
     <BottomSheet
       controller={sheet}
       title="What page are you on?"
-      footer={<Button label="Save" onPress={() => savePage(page)} />}
+      footer={<Button label="Save" onPress={saveAndClose} />}
     >
       <PageStepper
         label="Current page"
@@ -40,13 +40,13 @@ export function ProgressSheet({ book }: { book: Book }): ReactElement {
         note={`of ${formatCount(book.pageCount, 'page')}`}
         error={error}
         onChangeText={setText}
-        onSubmit={() => savePage(page)}
+        onSubmit={saveAndClose}
       />
       <Button
         label="I finished the book"
         icon={BookCheck}
         variant="secondary"
-        onPress={() => savePage(book.pageCount)}
+        onPress={() => setText(String(book.pageCount))}
       />
     </BottomSheet>
   );

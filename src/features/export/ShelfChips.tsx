@@ -40,7 +40,7 @@ export function ShelfChips({ selectedShelfId, onSelect }: ShelfChipsProps): Reac
       ref={scrollViewRef}
       horizontal
       role="radiogroup"
-      aria-label="Shelf to export"
+      accessibilityLabel="Shelf to export"
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}
       onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}

@@ -10,6 +10,7 @@ import type { BookRow } from '@/logic/import/parse-row';
 import { describeColumnsAndShelves } from '@/logic/import/preview-text';
 import { getRemainingBookCount } from '@/logic/tier-limits';
 import { useTier } from '@/state/library-hooks';
+import { useDialogs } from '@/state/use-dialogs';
 import { AddBooksButton } from './AddBooksButton';
 import { BookChooser } from './BookChooser';
 import { DateOrderQuestion } from './DateOrderQuestion';
@@ -32,6 +33,7 @@ interface ImportReviewProps {
 export function ImportReview({ fileName, preview, onBack }: ImportReviewProps): ReactElement {
   const tier = useTier();
   const { progress, saveRows } = useSaveImport();
+  const { askToDiscardChanges } = useDialogs();
   const [step, setStep] = useState<Step>({ name: 'summary' });
   const [excludedKeys, setExcludedKeys] = useState<readonly string[]>([]);
   const [selectedRows, setSelectedRows] = useState<readonly BookRow[]>([]);
@@ -41,10 +43,14 @@ export function ImportReview({ fileName, preview, onBack }: ImportReviewProps): 
   const remainingCount = getRemainingBookCount(tier, preview.libraryBookCount);
   const dateOrder = selectedDateOrder ?? preview.dateOrder;
 
-  useBackOverride(() => {
+  function goToPreviousStep(): void {
     if (progress !== null) return;
     if (step.name === 'summary') onBack();
     else setStep({ name: 'summary' });
+  }
+
+  useBackOverride(goToPreviousStep, {
+    canLeave: () => progress !== null || selectedRows.length === 0 || askToDiscardChanges(),
   });
 
   function excludeStatuses(keys: readonly string[]): void {

@@ -53,7 +53,7 @@ export function ReviewFooter({
               onPress={onChooseBooks}
             />
           )}
-          <Button label="Get Plus" onPress={() => requirePlus('books')} />
+          <Button label="Get Spinery Plus" onPress={() => requirePlus('books')} />
         </ButtonRow>
       </>
     );

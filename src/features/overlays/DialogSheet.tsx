@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import Lock from 'lucide-react-native/icons/lock';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { ActionRow } from '@/components/ActionRow';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
@@ -15,7 +16,11 @@ function OptionMark({ option }: { option: ChoiceOption<unknown> }): ReactElement
   const theme = useTheme();
   if (option.isSelected) return <Check size={20} color={theme.accentColor} />;
   if (option.isLocked)
-    return <Lock aria-label="Spinery Plus" size={16} color={theme.mutedTextColor} />;
+    return (
+      <View role="img" aria-label="Spinery Plus">
+        <Lock size={16} color={theme.mutedTextColor} />
+      </View>
+    );
   return null;
 }
 
@@ -24,7 +29,10 @@ export function DialogSheet(): ReactElement {
   const interfaceStore = useInterfaceStore();
   const [request] = useState(interfaceStore.getState().dialog);
   const answerRef = useRef<unknown>(null);
-  const sheet = useSheet();
+  const isDismissible = !(
+    request?.content.kind === 'confirmation' && request.content.requiresAnswer
+  );
+  const sheet = useSheet(() => isDismissible);
 
   useEffect(
     () => () => {
@@ -58,7 +66,12 @@ export function DialogSheet(): ReactElement {
   );
 
   return (
-    <BottomSheet controller={sheet} title={content.title} footer={footer}>
+    <BottomSheet
+      controller={sheet}
+      title={content.title}
+      hasCloseButton={isDismissible}
+      footer={footer}
+    >
       {content.message !== undefined && <AppText tone="muted">{content.message}</AppText>}
       {content.kind === 'choice' && (
         <RowGroup>

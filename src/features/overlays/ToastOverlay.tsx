@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/AppText';
 import { PressableArea } from '@/components/PressableArea';
-import { useIsKeyboardVisible } from '@/components/use-bottom-padding';
+import { useIsKeyboardVisible } from '@/components/use-keyboard';
 import { useInterfaceState, useInterfaceStore } from '@/state/app-context';
 import type { ToastRequest } from '@/state/interface-store';
 import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';

@@ -73,7 +73,7 @@ export function PaywallFrame({
             <ShelfRow books={books} shelfWidth={contentWidth / scale} scale={scale} hasOrnament />
           </ThemeContext>
         </View>
-        <View style={styles.body}>
+        <View style={[styles.body, { paddingLeft: insets.left, paddingRight: insets.right }]}>
           <View style={styles.content}>{children}</View>
           {!isFooterFixed && footerView}
         </View>

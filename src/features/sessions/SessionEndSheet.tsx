@@ -41,11 +41,11 @@ export function SessionEndSheet({ openSession }: { openSession: OpenSession }): 
   const sheet = useSheet(() => !isChanged || askToDiscardChanges());
 
   const startPage = getStartPage(openSession);
-  const { page, error } = validateEndPage(parsePage(pageText, book.pageCount), startPage);
+  const { page: endPage, error } = validateEndPage(parsePage(pageText, book.pageCount), startPage);
   const minutes = parseMinutes(minutesText);
-  const pagesRead = formatCount((page ?? startPage) - startPage, 'page');
+  const pagesRead = formatCount((endPage ?? startPage) - startPage, 'page');
 
-  async function saveAndClose(endPage: number | undefined): Promise<void> {
+  async function saveAndClose(): Promise<void> {
     if (endPage === undefined || minutes === null) return;
     if (!(await runAction(() => saveSession(store, { endPage, minutes })))) return;
     await sheet.close();
@@ -58,7 +58,7 @@ export function SessionEndSheet({ openSession }: { openSession: OpenSession }): 
     <BottomSheet
       controller={sheet}
       title="Where did you stop?"
-      footer={<Button label="Save session" onPress={() => saveAndClose(page)} />}
+      footer={<Button label="Save session" onPress={saveAndClose} />}
     >
       <PageStepper
         label="End page"
@@ -68,7 +68,7 @@ export function SessionEndSheet({ openSession }: { openSession: OpenSession }): 
         note={minutes === null ? pagesRead : `${pagesRead} in ${formatMinutes(minutes)}`}
         error={error}
         onChangeText={setPageText}
-        onSubmit={() => saveAndClose(page)}
+        onSubmit={saveAndClose}
       />
       {needsDurationConfirmation(session) && (
         <>
@@ -92,7 +92,7 @@ export function SessionEndSheet({ openSession }: { openSession: OpenSession }): 
         label="I finished the book"
         icon={BookCheck}
         variant="secondary"
-        onPress={() => saveAndClose(book.pageCount)}
+        onPress={() => setPageText(String(book.pageCount))}
       />
     </BottomSheet>
   );

@@ -37,6 +37,7 @@ export function useSessionRecovery(): void {
       message: `Spinery was closed for ${gap}. Were you reading?`,
       confirmLabel: 'Add',
       cancelLabel: 'No',
+      requiresAnswer: true,
     });
     if (wasReading) await runAction(() => extendSession(store, gapSeconds));
   });

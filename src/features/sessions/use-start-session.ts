@@ -26,7 +26,7 @@ export function useStartSession(bookId: string): () => Promise<void> {
     return askConfirmation({
       title: 'Read it again?',
       message:
-        'You’ve finished this book, so the session starts from the beginning. Your history stays, and the book still counts as finished.',
+        'You’ve finished this book, so this takes it back to page 0. Your history stays, and the book still counts as finished.',
       confirmLabel: 'Start from the beginning',
     });
   }

@@ -26,7 +26,7 @@ export function AddShelfPrompt({ isLocked, shelfCount, onAdd }: AddShelfPromptPr
     <View style={styles.outline}>
       {isLocked ? (
         <StatusMessage icon={Lock} title="More shelves with Plus" message={lockedMessage}>
-          <Button label="See Spinery Plus" onPress={onAdd} />
+          <Button label="Get Spinery Plus" onPress={onAdd} />
         </StatusMessage>
       ) : (
         <StatusMessage

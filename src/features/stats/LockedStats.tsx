@@ -13,7 +13,7 @@ export function LockedStats(): ReactElement {
       title="Stats need Spinery Plus"
       message="Your sessions are safe, and you can still see and edit them from each book."
     >
-      <Button label="See Spinery Plus" onPress={() => requirePlus('stats')} />
+      <Button label="Get Spinery Plus" onPress={() => requirePlus('stats')} />
     </StatusMessage>
   );
 }

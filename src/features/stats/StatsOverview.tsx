@@ -20,7 +20,13 @@ export function StatsOverview(): ReactElement {
   const finishedBooks = useMemo(() => getFinishedBooks(books), [books]);
 
   if (!isLogLoaded) {
-    return <ActivityIndicator aria-label="Loading" color={theme.accentColor} style={styles.fill} />;
+    return (
+      <ActivityIndicator
+        accessibilityLabel="Loading"
+        color={theme.accentColor}
+        style={styles.fill}
+      />
+    );
   }
   if (stats.sessionCount === 0) {
     return (

@@ -26,14 +26,23 @@ export function BookDetailFrame({
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
   const [isBarOpaque, setIsBarOpaque] = useState(false);
+  const sideInsets = { paddingLeft: insets.left, paddingRight: insets.right };
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.bar, { paddingTop: insets.top }, isBarOpaque && styles.opaqueBar]}>
+      <View
+        style={[
+          styles.bar,
+          sideInsets,
+          { paddingTop: insets.top },
+          isBarOpaque && styles.opaqueBar,
+        ]}
+      >
         <NavigationBar trailing={barButtons} />
       </View>
       <ScrollView
         bounces={false}
+        contentContainerStyle={sideInsets}
         scrollEventThrottle={32}
         onScroll={(event) => setIsBarOpaque(event.nativeEvent.contentOffset.y > OPAQUE_BAR_OFFSET)}
       >

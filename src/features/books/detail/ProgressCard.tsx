@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.lg,
   },
   heading: { marginBottom: SPACING.sm },
-  note: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.sm },
+  note: { flexGrow: 1, flexBasis: 60, paddingVertical: SPACING.sm },
 });

@@ -42,10 +42,13 @@ export function BookFormSheet({ book, shelfId }: BookFormSheetProps): ReactEleme
   }
 
   async function saveAndContinue(): Promise<void> {
-    const details = await form.saveDraft();
-    if (details === null) return;
-    form.startNextDraft();
-    showToast({ message: `Added ${details.title}` });
+    // The second tap of a double tap finds the next, still empty draft.
+    if (form.isChanged) {
+      const details = await form.saveDraft();
+      if (details === null) return;
+      form.startNextDraft();
+      showToast({ message: `Added ${details.title}` });
+    }
     titleRef.current?.focus();
   }
 
@@ -77,6 +80,7 @@ export function BookFormSheet({ book, shelfId }: BookFormSheetProps): ReactEleme
         spineColor={draft.spineColor}
         hexText={draft.hexText}
         error={errors.hex}
+        submitCount={form.submitCount}
         onChangeHexText={(hexText) => changeDraft({ hexText })}
       />
       <View style={styles.height}>

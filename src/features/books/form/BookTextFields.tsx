@@ -1,8 +1,9 @@
-import { useRef, type ReactElement, type Ref } from 'react';
+import { useRef, type ReactElement, type RefObject } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/FieldError';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
+import { useFocusInvalidField } from '@/components/use-focus-invalid-field';
 import { findRecord } from '@/logic/records';
 import { useTable } from '@/state/library-hooks';
 import { useShelfPicker } from '@/state/use-shelf-picker';
@@ -11,17 +12,22 @@ import type { BookForm } from './use-book-form';
 
 interface BookTextFieldsProps {
   form: BookForm;
-  titleRef: Ref<TextInput>;
+  titleRef: RefObject<TextInput | null>;
 }
 
 export function BookTextFields({
-  form: { draft, errors, changeDraft },
+  form: { draft, errors, submitCount, changeDraft },
   titleRef,
 }: BookTextFieldsProps): ReactElement {
   const authorRef = useRef<TextInput>(null);
   const pageCountRef = useRef<TextInput>(null);
   const shelves = useTable('shelves');
   const pickShelf = useShelfPicker();
+  useFocusInvalidField(submitCount, [
+    [titleRef, errors.title],
+    [authorRef, errors.author],
+    [pageCountRef, errors.pageCount],
+  ]);
 
   async function changeShelf(): Promise<void> {
     const shelf = await pickShelf({ title: 'Choose a shelf', selectedShelfId: draft.shelfId });

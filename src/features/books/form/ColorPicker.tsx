@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { useWindowDimensions, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/FieldError';
 import { FieldLabel } from '@/components/FieldLabel';
 import { PressableArea } from '@/components/PressableArea';
 import { TextField } from '@/components/TextField';
+import { useFocusInvalidField } from '@/components/use-focus-invalid-field';
 import { applyOpacity } from '@/logic/color';
 import { SPINE_PALETTE } from '@/logic/spine/palette';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '@/theme/metrics';
@@ -16,6 +17,7 @@ interface ColorPickerProps {
   spineColor: string;
   hexText: string;
   error: string | undefined;
+  submitCount: number;
   onChangeHexText(hexText: string): void;
 }
 
@@ -23,17 +25,21 @@ export function ColorPicker({
   spineColor,
   hexText,
   error,
+  submitCount,
   onChangeHexText,
 }: ColorPickerProps): ReactElement {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   const [columnCount, setColumnCount] = useState(8);
+  const hexRef = useRef<TextInput>(null);
+  useFocusInvalidField(submitCount, [[hexRef, error]]);
 
   return (
     <View style={styles.picker}>
       <View style={styles.header}>
         <FieldLabel label="Spine colour" />
         <TextField
+          ref={hexRef}
           label="Hex colour"
           isLabelHidden
           value={hexText}

@@ -20,6 +20,7 @@ export interface BookForm {
   draft: BookDraft;
   /** Empty until the first attempt to save. */
   errors: BookFormErrors;
+  submitCount: number;
   isChanged: boolean;
   changeDraft(changes: Partial<BookDraft>): void;
   /** Resolves the saved values, or null when nothing was saved. */
@@ -40,11 +41,11 @@ export function useBookForm(book: Book | undefined, shelfId: string | undefined)
       : createEditDraft(book),
   );
   const [draft, setDraft] = useState(initialDraft);
-  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [submitCount, setSubmitCount] = useState(0);
   const { details, errors } = validateDraft(draft);
 
   async function saveDraft(): Promise<BookDetails | null> {
-    setIsSubmitted(true);
+    setSubmitCount(submitCount + 1);
     if (details === null) return null;
     if (book === undefined)
       interfaceStore.setState({ reveal: { bookId: details.id, effect: 'enter' } });
@@ -58,12 +59,13 @@ export function useBookForm(book: Book | undefined, shelfId: string | undefined)
     const nextDraft = createNewBookDraft(store.getState().library, createId(), draft.shelfId);
     setInitialDraft(nextDraft);
     setDraft(nextDraft);
-    setIsSubmitted(false);
+    setSubmitCount(0);
   }
 
   return {
     draft,
-    errors: isSubmitted ? errors : {},
+    errors: submitCount > 0 ? errors : {},
+    submitCount,
     isChanged: isDraftChanged(draft, initialDraft),
     changeDraft: (changes) => setDraft((currentDraft) => updateDraft(currentDraft, changes)),
     saveDraft,

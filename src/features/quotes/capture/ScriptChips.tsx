@@ -34,7 +34,7 @@ export function ScriptChips({ script, onChangeScript }: ScriptChoice): ReactElem
     <ScrollView
       ref={scrollViewRef}
       role="radiogroup"
-      aria-label="Script of the page"
+      accessibilityLabel="Script of the page"
       horizontal
       // The row can end exactly between two chips, which hides that it scrolls.
       persistentScrollbar

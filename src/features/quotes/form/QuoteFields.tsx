@@ -1,7 +1,9 @@
-import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { FieldError } from '@/components/FieldError';
 import { TextField } from '@/components/TextField';
+import { useFocusInvalidField } from '@/components/use-focus-invalid-field';
+import { useIsHeightConstrained } from '@/components/use-keyboard';
 import { describeQuoteLength } from '@/logic/quotes/quote-form';
 import { FIELD_HEIGHT, SPACING } from '@/theme/metrics';
 import type { QuoteForm } from './use-quote-form';
@@ -20,21 +22,18 @@ export function QuoteFields({
 }: QuoteFieldsProps): ReactElement {
   const textRef = useRef<TextInput>(null);
   const pageRef = useRef<TextInput>(null);
-
-  // Save is in a fixed footer, so the invalid field can be outside the viewport.
-  const focusInvalidField = useEffectEvent(() => {
-    if (errors.text !== undefined) textRef.current?.focus();
-    else if (errors.page !== undefined) pageRef.current?.focus();
-  });
-  useEffect(() => {
-    if (submitCount > 0) focusInvalidField();
-  }, [submitCount]);
+  const isHeightConstrained = useIsHeightConstrained();
+  useFocusInvalidField(submitCount, [
+    [textRef, errors.text],
+    [pageRef, errors.page],
+  ]);
 
   return (
     <>
       <TextField
         ref={textRef}
         label="Quote"
+        isLabelHidden={isHeightConstrained}
         labelNote={describeQuoteLength(draft.text)}
         placeholder="The words you want to keep"
         value={draft.text}
@@ -42,7 +41,11 @@ export function QuoteFields({
         onChangeText={(text) => changeDraft({ text })}
         multiline
         autoFocus={shouldAutoFocus}
-        style={[styles.text, isCompact && styles.compactText]}
+        style={[
+          styles.text,
+          isCompact && styles.compactText,
+          isHeightConstrained && styles.singleLineText,
+        ]}
       />
       <View style={styles.pageRow}>
         <TextField
@@ -67,6 +70,7 @@ const styles = StyleSheet.create({
   // Longer text scrolls inside the field, which keeps the caret above the keyboard.
   text: { minHeight: 180, maxHeight: 180 },
   compactText: { minHeight: 114 },
+  singleLineText: { minHeight: FIELD_HEIGHT, maxHeight: FIELD_HEIGHT },
   pageRow: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.md },
   page: { width: 132 },
   // Beside the field, because the keyboard and the footer cover what is under it.

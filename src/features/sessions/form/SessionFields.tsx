@@ -1,5 +1,5 @@
 import { useRef, type ReactElement } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type TextInput } from 'react-native';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { MinutesField } from '@/features/sessions/MinutesField';
@@ -7,6 +7,9 @@ import { formatInteger } from '@/logic/format';
 import { formatLocalDate } from '@/logic/local-date';
 import { SPACING } from '@/theme/metrics';
 import type { SessionForm } from './use-session-form';
+
+/** Multiplied by the font scale, so that large text stacks the two page fields. */
+const MIN_PAGE_FIELD_WIDTH = 120;
 
 interface SessionFieldsProps {
   form: SessionForm;
@@ -21,6 +24,10 @@ export function SessionFields({
 }: SessionFieldsProps): ReactElement {
   const startPageRef = useRef<TextInput>(null);
   const endPageRef = useRef<TextInput>(null);
+  const pageFieldStyle = [
+    styles.page,
+    { flexBasis: MIN_PAGE_FIELD_WIDTH * useWindowDimensions().fontScale },
+  ];
 
   return (
     <>
@@ -49,7 +56,7 @@ export function SessionFields({
           enterKeyHint="next"
           submitBehavior="submit"
           onSubmitEditing={() => endPageRef.current?.focus()}
-          containerStyle={styles.page}
+          containerStyle={pageFieldStyle}
         />
         <TextField
           ref={endPageRef}
@@ -61,7 +68,7 @@ export function SessionFields({
           inputMode="numeric"
           selectTextOnFocus
           enterKeyHint="done"
-          containerStyle={styles.page}
+          containerStyle={pageFieldStyle}
         />
       </View>
     </>
@@ -69,6 +76,6 @@ export function SessionFields({
 }
 
 const styles = StyleSheet.create({
-  pages: { flexDirection: 'row', gap: SPACING.md },
-  page: { flex: 1 },
+  pages: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
+  page: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,0 +1,16 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_INTERVAL_MS = 400;
+
+/** Absorbs the second tap of a double tap that opened a sheet, which would press one of its buttons. */
+export function DoubleTapGuard(): ReactElement | null {
+  const [isActive, setIsActive] = useState(true);
+
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+}
