@@ -14,7 +14,7 @@ import { landLiftedSpine, moveLiftedSpine, startDrag } from './drag-transitions'
 import type { DragValues } from './drag-values';
 import type { DragLifecycle } from './use-drag-lifecycle';
 
-const LONG_PRESS_MS = 300;
+export const LONG_PRESS_MS = 300;
 const MAX_TAP_DISTANCE = 10;
 /** A touch this soon after a momentum scroll event stops the scroll and opens no book. */
 const SCROLL_STOP_MS = 80;
