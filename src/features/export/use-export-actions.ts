@@ -3,6 +3,7 @@ import type { ExportPage } from '@/logic/layout/export-layout';
 import { useServices } from '@/state/app-context';
 import type { Confirmation } from '@/state/interface-store';
 import { useDialogs } from '@/state/use-dialogs';
+import { useExclusiveTask } from '@/state/use-exclusive-task';
 import { useShowToast } from '@/state/use-show-toast';
 import {
   CAPTURE_FAILURE,
@@ -12,7 +13,6 @@ import {
   SAVE_FAILURE,
   SHARE_FAILURE,
 } from './export-messages';
-import { useExclusiveTask } from './use-exclusive-task';
 import type { ExportSelection } from './use-export-selection';
 import { usePageCapture } from './use-page-capture';
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { decodeFile } from '@/logic/import/decode-file';
 import {
@@ -13,6 +13,7 @@ import { parseTable } from '@/logic/import/parse-table';
 import { describeFoundBooks } from '@/logic/import/preview-text';
 import { useLibraryStore, useServices } from '@/state/app-context';
 import { createId } from '@/state/create-id';
+import { useExclusiveTask } from '@/state/use-exclusive-task';
 import { runInBatches } from './run-in-batches';
 
 type FileResult =
@@ -32,7 +33,7 @@ export function useImportFile(): ImportFile {
   const store = useLibraryStore();
   const [result, setResult] = useState<FileResult | null>(null);
   const [progress, setProgress] = useState<number | null>(null);
-  const isBusyRef = useRef(false);
+  const { runTask } = useExclusiveTask();
 
   async function readPreview(bytes: Uint8Array | null): Promise<ImportPreview> {
     const { header, rows } = parseTable(decodeFile(bytes));
@@ -45,9 +46,7 @@ export function useImportFile(): ImportFile {
     return createImportPreview(header, parsedRows, store.getState().library.books);
   }
 
-  async function chooseFile(): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
+  async function pickAndReadFile(): Promise<void> {
     setProgress(0);
     try {
       const file = await filePicker.pickFile(MAX_FILE_BYTE_COUNT);
@@ -61,10 +60,14 @@ export function useImportFile(): ImportFile {
       setResult({ kind: 'failure', failure });
       AccessibilityInfo.announceForAccessibility(describeImportFailure(failure).title);
     } finally {
-      isBusyRef.current = false;
       setProgress(null);
     }
   }
 
-  return { result, progress, chooseFile, clearResult: () => setResult(null) };
+  return {
+    result,
+    progress,
+    chooseFile: () => runTask(pickAndReadFile),
+    clearResult: () => setResult(null),
+  };
 }

@@ -1,10 +1,11 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { formatCount } from '@/logic/format';
 import { createBookDraft, type BookDraft } from '@/logic/import/book-drafts';
 import type { DateOrder } from '@/logic/import/dates';
 import type { BookRow } from '@/logic/import/parse-row';
 import { useLibraryStore, useServices } from '@/state/app-context';
 import { importBooks } from '@/state/import-actions';
+import { useExclusiveTask } from '@/state/use-exclusive-task';
 import { useRunAction } from '@/state/use-run-action';
 import { useShowOnShelf } from '@/state/use-show-on-shelf';
 import { useShowToast } from '@/state/use-show-toast';
@@ -27,7 +28,7 @@ export function useSaveImport(): SaveImport {
   const showOnShelf = useShowOnShelf();
   const showToast = useShowToast();
   const [progress, setProgress] = useState<number | null>(null);
-  const isSavingRef = useRef(false);
+  const { runTask } = useExclusiveTask();
 
   async function saveDrafts(drafts: readonly BookDraft[]): Promise<void> {
     const bookIds = await importBooks(store, drafts);
@@ -40,8 +41,6 @@ export function useSaveImport(): SaveImport {
   }
 
   async function saveRows(rows: readonly BookRow[], dateOrder: DateOrder): Promise<void> {
-    if (isSavingRef.current) return;
-    isSavingRef.current = true;
     const options = { dateOrder, now: clock.getNow() };
     const drafts: BookDraft[] = [];
     await runInBatches(
@@ -50,9 +49,8 @@ export function useSaveImport(): SaveImport {
       (fraction) => setProgress(fraction * DRAFT_PROGRESS_SHARE),
     );
     await runAction(() => saveDrafts(drafts));
-    isSavingRef.current = false;
     setProgress(null);
   }
 
-  return { progress, saveRows };
+  return { progress, saveRows: (rows, dateOrder) => runTask(() => saveRows(rows, dateOrder)) };
 }

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import type { ProductId } from '@/services/purchases';
 import { useLibraryStore, useServices } from '@/state/app-context';
 import { purchaseProduct, restorePurchases } from '@/state/purchase-actions';
+import { useExclusiveTask } from '@/state/use-exclusive-task';
 import type { BillingOutcome } from './paywall-text';
 
 type BillingRequest = 'purchase' | 'restore';
@@ -17,26 +18,21 @@ export function useBilling(onOutcome: (outcome: BillingOutcome) => void): Billin
   const { purchases } = useServices();
   const store = useLibraryStore();
   const [activeRequest, setActiveRequest] = useState<BillingRequest | null>(null);
-  // The second press of a double tap can arrive before `activeRequest` has disabled the button.
-  const isBusyRef = useRef(false);
+  const { runTask } = useExclusiveTask();
 
-  async function runRequest(
-    request: BillingRequest,
-    sendRequest: () => Promise<BillingOutcome>,
-  ): Promise<void> {
-    if (isBusyRef.current) return;
-    isBusyRef.current = true;
-    setActiveRequest(request);
-    const outcome = await sendRequest();
-    isBusyRef.current = false;
-    setActiveRequest(null);
-    onOutcome(outcome);
+  function startRequest(request: BillingRequest, sendRequest: () => Promise<BillingOutcome>): void {
+    void runTask(async () => {
+      setActiveRequest(request);
+      const outcome = await sendRequest();
+      setActiveRequest(null);
+      onOutcome(outcome);
+    });
   }
 
   return {
     activeRequest,
     startPurchase: (productId) =>
-      void runRequest('purchase', () => purchaseProduct(store, purchases, productId)),
-    startRestore: () => void runRequest('restore', () => restorePurchases(store, purchases)),
+      startRequest('purchase', () => purchaseProduct(store, purchases, productId)),
+    startRestore: () => startRequest('restore', () => restorePurchases(store, purchases)),
   };
 }

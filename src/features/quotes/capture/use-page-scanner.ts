@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { parseParagraphs, type Paragraph } from '@/logic/quotes/sentence-selection';
 import type { CameraHandle, TextScript } from '@/services/camera';
 import { useServices } from '@/state/app-context';
+import { useExclusiveTask } from '@/state/use-exclusive-task';
 
 export type ScanStatus = 'idle' | 'capturing' | 'recognizing' | 'captureFailed' | 'noText';
 
@@ -16,9 +17,7 @@ interface PageScanner {
 export function usePageScanner(onRecognize: (paragraphs: Paragraph[]) => void): PageScanner {
   const { textRecognizer, temporaryFiles } = useServices();
   const [status, setStatus] = useState<ScanStatus>('idle');
-  const runningScanRef = useRef<AbortController>(null);
-
-  useEffect(() => () => runningScanRef.current?.abort(), []);
+  const { runTask } = useExclusiveTask();
 
   async function recognizeAndDelete(photoUri: string, script: TextScript): Promise<Paragraph[]> {
     // `recognizeText` can reject for a photo without text.
@@ -28,22 +27,19 @@ export function usePageScanner(onRecognize: (paragraphs: Paragraph[]) => void): 
     return parseParagraphs(blocks);
   }
 
-  async function scanPage(camera: CameraHandle, script: TextScript): Promise<void> {
-    if (runningScanRef.current !== null) return;
-    const scan = new AbortController();
-    runningScanRef.current = scan;
-    try {
-      setStatus('capturing');
-      const photoUri = await camera.takePhoto();
-      setStatus('recognizing');
-      const paragraphs = await recognizeAndDelete(photoUri, script);
-      if (paragraphs.length === 0) setStatus('noText');
-      else if (!scan.signal.aborted) onRecognize(paragraphs);
-    } catch {
-      setStatus('captureFailed');
-    } finally {
-      runningScanRef.current = null;
-    }
+  function scanPage(camera: CameraHandle, script: TextScript): Promise<void> {
+    return runTask(async (signal) => {
+      try {
+        setStatus('capturing');
+        const photoUri = await camera.takePhoto();
+        setStatus('recognizing');
+        const paragraphs = await recognizeAndDelete(photoUri, script);
+        if (paragraphs.length === 0) setStatus('noText');
+        else if (!signal.aborted) onRecognize(paragraphs);
+      } catch {
+        setStatus('captureFailed');
+      }
+    });
   }
 
   return { status, scanPage, resetStatus: () => setStatus('idle') };

@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef } from 'react';
 
 interface ExclusiveTask {
-  /** Ignores the call while another task runs. */
+  /** Ignores the call while another task runs, as for a double tap before the next render. */
   runTask(task: (signal: AbortSignal) => Promise<void>): Promise<void>;
   abortTask(): void;
 }
