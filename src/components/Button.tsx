@@ -6,14 +6,13 @@ import { createThemedStyles, useTheme } from '@/theme/theme-context';
 import { AppText } from './AppText';
 import { PressableArea } from './PressableArea';
 
-/** `link` (accent) and `quiet` (muted) have no background. */
-type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'link' | 'quiet';
+/** `quiet` has no background. */
+type ButtonVariant = 'primary' | 'secondary' | 'danger' | 'quiet';
 
 const LABEL_COLOR_KEYS = {
   primary: 'accentTextColor',
   secondary: 'textColor',
   danger: 'dangerTextColor',
-  link: 'accentColor',
   quiet: 'mutedTextColor',
 } as const;
 
@@ -76,7 +75,6 @@ const useStyles = createThemedStyles((theme) => ({
     borderColor: theme.borderColor,
   },
   danger: { backgroundColor: theme.dangerColor },
-  link: { minHeight: MIN_TOUCH_SIZE },
   quiet: { minHeight: MIN_TOUCH_SIZE },
   label: { flexShrink: 1 },
 }));

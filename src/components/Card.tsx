@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View, type ViewProps } from 'react-native';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { CARD_BORDER_WIDTH, RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme-context';
 
 export function Card({ style, ...viewProps }: ViewProps): ReactElement {
@@ -12,7 +12,7 @@ const useStyles = createThemedStyles((theme) => ({
   card: {
     padding: SPACING.lg,
     borderRadius: RADIUS.card,
-    borderWidth: 1,
+    borderWidth: CARD_BORDER_WIDTH,
     borderColor: theme.borderColor,
     backgroundColor: theme.surfaceColor,
   },

@@ -1,6 +1,6 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { AppText } from './AppText';
+import { useAnnouncement } from './use-announcement';
 
 interface FieldErrorProps {
   message: string | undefined;
@@ -9,9 +9,7 @@ interface FieldErrorProps {
 
 /** Shows `message`, if there is one, and announces it to screen readers. */
 export function FieldError({ message, isCentered = false }: FieldErrorProps): ReactElement | null {
-  useEffect(() => {
-    if (message !== undefined) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === undefined) return null;
   return (

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { parseWholeNumber } from '@/logic/text';
 import { SPACING } from '@/theme/metrics';
 import { FONTS } from '@/theme/typography';
@@ -42,7 +43,7 @@ export function PageStepper({
   const page = parseWholeNumber(text) ?? minPage;
 
   function stepPage(step: number): void {
-    onChangeText(String(Math.min(maxPage, Math.max(minPage, page + step))));
+    onChangeText(String(clamp(page + step, minPage, maxPage)));
   }
 
   return (

@@ -1,18 +1,16 @@
 import { Children, Fragment, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { SPACING } from '@/theme/metrics';
-import { createThemedStyles } from '@/theme/theme-context';
+import { StyleSheet } from 'react-native';
 import { Card } from './Card';
+import { RowSeparator } from './RowSeparator';
 
 /** A card of rows with a separator between each two. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
   const rows = Children.toArray(children) as ReactElement[];
   return (
     <Card style={styles.group}>
       {rows.map((row, index) => (
         <Fragment key={row.key}>
-          {index > 0 && <View style={styles.separator} />}
+          {index > 0 && <RowSeparator />}
           {row}
         </Fragment>
       ))}
@@ -20,7 +18,6 @@ export function RowGroup({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const useStyles = createThemedStyles((theme) => ({
+const styles = StyleSheet.create({
   group: { padding: 0, overflow: 'hidden' },
-  separator: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: theme.borderColor },
-}));
+});

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import { RADIUS, SPACING } from '@/theme/metrics';
+import { RADIUS } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme-context';
+import { RowSeparator } from './RowSeparator';
 
 interface RowGroupItemProps {
   isFirst: boolean;
@@ -14,7 +15,7 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): 
   const styles = useStyles();
   return (
     <View style={[styles.item, isFirst && styles.first, isLast && styles.last]}>
-      {!isFirst && <View style={styles.separator} />}
+      {!isFirst && <RowSeparator />}
       {children}
     </View>
   );
@@ -33,5 +34,4 @@ const useStyles = createThemedStyles((theme) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
-  separator: { height: 1, marginHorizontal: SPACING.lg, backgroundColor: theme.borderColor },
 }));

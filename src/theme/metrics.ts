@@ -6,6 +6,8 @@ export const GUTTER = SPACING.lg;
 
 export const RADIUS = { tile: 10, field: 12, button: 16, card: 18, sheet: 28, pill: 999 } as const;
 
+export const CARD_BORDER_WIDTH = 1;
+
 export const MIN_TOUCH_SIZE = 44;
 export const FIELD_HEIGHT = 46;
 

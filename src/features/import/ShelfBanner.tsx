@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { ShelfRow } from '@/components/bookcase/ShelfRow';
 import { ThemeBackground } from '@/components/bookcase/ThemeBackground';
 import { useContentWidth } from '@/components/use-content-width';
@@ -13,7 +14,7 @@ const MIN_SCALE = 0.55;
 /** The first row of `books` against the theme's wall. */
 export function ShelfBanner({ books }: { books: readonly SpineBook[] }): ReactElement {
   const targetHeight = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
-  const scale = Math.max(MIN_SCALE, Math.min(1, targetHeight / ROW_HEIGHT));
+  const scale = clamp(targetHeight / ROW_HEIGHT, MIN_SCALE, 1);
   const shelfWidth = (useContentWidth() - 2 * GUTTER) / scale;
   const rowWidth = getRowWidth(shelfWidth);
   const hasOrnament = hasOrnamentSpace(wrapBooks(books, rowWidth)[0].usedWidth, rowWidth);

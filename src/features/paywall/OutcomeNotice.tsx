@@ -3,9 +3,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Info from 'lucide-react-native/icons/info';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/components/use-announcement';
 import { applyOpacity } from '@/logic/color';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/theme-context';
@@ -24,9 +25,7 @@ export function OutcomeNotice({ outcome }: { outcome: BillingOutcome }): ReactEl
   const message = OUTCOME_MESSAGES[outcome];
   const Icon = OUTCOME_ICONS[outcome] ?? CircleAlert;
 
-  useEffect(() => {
-    if (message !== null) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (message === null) return null;
   return (

@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ShelfRow } from '@/components/bookcase/ShelfRow';
 import { ThemeBackground } from '@/components/bookcase/ThemeBackground';
@@ -50,7 +51,7 @@ export function PaywallFrame({
   const paddingBottom = useBottomPadding();
   const books = usePreviewBooks();
   const freeHeight = window.height - insets.top - paddingBottom - contentHeight;
-  const heroHeight = Math.min(MAX_HERO_HEIGHT, Math.max(MIN_HERO_HEIGHT, freeHeight));
+  const heroHeight = clamp(freeHeight, MIN_HERO_HEIGHT, MAX_HERO_HEIGHT);
   const rowHeight = heroHeight - HERO_VERTICAL_PADDING;
   const scale = Math.min(rowHeight / ROW_HEIGHT, contentWidth / MIN_SHELF_WIDTH);
   const isFooterFixed = window.height >= MIN_FIXED_FOOTER_WINDOW_HEIGHT * window.fontScale;

@@ -56,7 +56,7 @@ export function DeleteAllDataSheet(): ReactElement {
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}
-        returnKeyType="done"
+        enterKeyHint="done"
         onChangeText={setInput}
       />
     </BottomSheet>

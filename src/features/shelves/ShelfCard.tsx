@@ -15,9 +15,9 @@ import {
   type ShelfMove,
 } from '@/logic/shelf-moves';
 import type { Shelf } from '@/schemas/shelf';
-import { GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { CARD_BORDER_WIDTH, GUTTER, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { useTheme } from '@/theme/theme-context';
-import { CARD_BORDER_WIDTH, isHeaderStacked, PREVIEW_SCALE } from './card-layout';
+import { isHeaderStacked, PREVIEW_SCALE } from './card-layout';
 
 interface ShelfCardProps extends ShelfContents {
   shelfCount: number;

@@ -1,10 +1,9 @@
 import { ROW_HEIGHT } from '@/logic/layout/row-layout';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
+import { CARD_BORDER_WIDTH, MIN_TOUCH_SIZE, SPACING } from '@/theme/metrics';
 import { TEXT_STYLES } from '@/theme/typography';
 
 export const PREVIEW_SCALE = 0.44;
 export const CARD_GAP = SPACING.md;
-export const CARD_BORDER_WIDTH = 1;
 
 /** From this font scale, the book count goes under the name. */
 const STACKED_FONT_SCALE = 1.4;

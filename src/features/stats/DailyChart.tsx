@@ -6,6 +6,7 @@ import {
   usePanGesture,
   useTapGesture,
 } from 'react-native-gesture-handler';
+import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { AppText } from '@/components/AppText';
 import { formatLocalDate } from '@/logic/local-date';
@@ -44,7 +45,7 @@ export function DailyChart({ days, selectedDay, width, onSelect }: DailyChartPro
   const labelledDays = days.filter((_day, index) => index % (days.length / 2) === 0);
 
   function selectIndex(index: number): void {
-    const day = days[Math.min(days.length - 1, Math.max(0, index))];
+    const day = days[clamp(index, 0, days.length - 1)];
     if (day !== undefined) onSelect(day);
   }
 

@@ -1,7 +1,5 @@
 import { useContentWidth } from '@/components/use-content-width';
-import { GUTTER, SPACING } from '@/theme/metrics';
-
-const CARD_BORDER_WIDTH = 1;
+import { CARD_BORDER_WIDTH, GUTTER, SPACING } from '@/theme/metrics';
 
 /** Returns the width inside the padding of a `Card` that fills a screen's content column. */
 export function useCardContentWidth(): number {

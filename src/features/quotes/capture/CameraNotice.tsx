@@ -1,9 +1,9 @@
 import type { LucideIcon } from 'lucide-react-native';
 import Keyboard from 'lucide-react-native/icons/keyboard';
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 import { Button } from '@/components/Button';
 import { StatusMessage } from '@/components/StatusMessage';
+import { useAnnouncement } from '@/components/use-announcement';
 import { CaptureFrame } from './CaptureFrame';
 
 interface CameraNoticeProps {
@@ -21,9 +21,7 @@ export function CameraNotice({
   onTypeInstead,
   ...status
 }: CameraNoticeProps): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(status.title);
-  }, [status.title]);
+  useAnnouncement(status.title);
 
   const footer = (
     <>

@@ -1,7 +1,8 @@
-import { useEffect, type ReactElement } from 'react';
-import { AccessibilityInfo, ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
+import { useAnnouncement } from '@/components/use-announcement';
 import { applyOpacity } from '@/logic/color';
 import { SPACING } from '@/theme/metrics';
 import { BLACK, WHITE } from '@/theme/themes';
@@ -10,9 +11,7 @@ const STATUS_TEXT = 'Reading the page…';
 
 /** Covers the camera image while the photo's text is recognised. */
 export function RecognitionOverlay(): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(STATUS_TEXT);
-  }, []);
+  useAnnouncement(STATUS_TEXT);
 
   return (
     <View style={styles.overlay}>

@@ -1,0 +1,9 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Announces `message`, if there is one, to screen readers on mount and whenever it changes. */
+export function useAnnouncement(message: string | null | undefined): void {
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+}
