@@ -1,3 +1,5 @@
+import { confirmEntitlement } from '@/logic/entitlement';
+import { FREE_BOOK_LIMIT } from '@/logic/tier-limits';
 import type { Library } from '@/schemas/library';
 import type { ThemeId } from '@/schemas/settings';
 import { createLibraryStorage } from '@/storage/library-storage';
@@ -26,7 +28,10 @@ export const SCENARIOS = {
     isEntitled: false,
     createTables: () =>
       createLibrary({
-        books: SAMPLE_BOOKS.slice(0, 25).map((book) => ({ ...book, shelfId: 'shelf-1' })),
+        books: SAMPLE_BOOKS.slice(0, FREE_BOOK_LIMIT).map((book) => ({
+          ...book,
+          shelfId: 'shelf-1',
+        })),
       }),
   },
   lapsed: {
@@ -51,11 +56,10 @@ export async function installLibrary(
   await storage.removeMany(await storage.getAllKeys());
   purchases.isEntitled = isEntitled;
   if (library === null) return;
-  const cache = isEntitled ? { entitlementCache: true, entitlementCheckedAt: clock.getNow() } : {};
-  await createLibraryStorage(storage).writeTables({
-    ...library,
-    settings: { ...library.settings, ...cache },
-  });
+  const settings = isEntitled
+    ? confirmEntitlement(library.settings, clock.getNow())
+    : library.settings;
+  await createLibraryStorage(storage).writeTables({ ...library, settings });
 }
 
 /** Each defined option overrides the scenario's own value. */

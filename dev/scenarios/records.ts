@@ -1,5 +1,5 @@
-import { format } from 'date-fns/format';
 import { EMPTY_TABLES } from '@/logic/default-library';
+import { getLocalDate } from '@/logic/local-date';
 import { getDefaultThickness } from '@/logic/spine/dimensions';
 import type { Book } from '@/schemas/book';
 import type { Library } from '@/schemas/library';
@@ -42,7 +42,7 @@ export function createSession(
   const { startedAt = CREATED_AT, activeSeconds = 600 } = fields;
   return {
     startedAt,
-    localDate: format(startedAt, 'yyyy-MM-dd'),
+    localDate: getLocalDate(startedAt),
     resumedAt: null,
     endedAt: startedAt + activeSeconds * 1000,
     activeSeconds,

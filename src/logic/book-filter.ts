@@ -2,6 +2,7 @@ import type { Book } from '@/schemas/book';
 import { getReadingStatus, type ReadingStatus } from './book-progress';
 import { sortByKey, type SortKey } from './sorting/sort-by-key';
 import { getTitleKey, normalizeWords } from './sorting/text-keys';
+import { includesEveryWord } from './text';
 
 export interface BookFilter {
   query: string;
@@ -39,7 +40,7 @@ function createQueryPredicate(query: string): (indexedBook: IndexedBook) => bool
   // Normalising removes punctuation, so a query of nothing else is matched as it was typed.
   if (normalizedQuery === '') return ({ book }) => book.title.includes(query.trim());
   const words = normalizedQuery.split(' ');
-  return ({ searchText }) => words.every((word) => searchText.includes(word));
+  return ({ searchText }) => includesEveryWord(searchText, words);
 }
 
 /** Returns the books with `status` whose title and author contain every word of `query`. */

@@ -11,7 +11,7 @@ import { normalizeHexColor } from './color';
 import { formatInteger } from './format';
 import { suggestSpineColor } from './spine/colors';
 import { getDefaultThickness } from './spine/dimensions';
-import { collapseWhitespace, getLengthError, parseWholeNumber } from './text';
+import { collapseWhitespace, getLengthError, parsePositiveInteger } from './text';
 
 const INITIAL_THICKNESS = 3;
 
@@ -28,8 +28,7 @@ export interface BookDraft extends Omit<BookDetails, 'pageCount'> {
 export type BookFormErrors = Partial<Record<'title' | 'author' | 'pageCount' | 'hex', string>>;
 
 export function parsePageCount(text: string): number | null {
-  const pageCount = parseWholeNumber(text);
-  return pageCount !== null && pageCount >= 1 && pageCount <= MAX_PAGE_COUNT ? pageCount : null;
+  return parsePositiveInteger(text, MAX_PAGE_COUNT);
 }
 
 /** Without `shelfId`, the draft uses the shelf of the most recently added book. */
@@ -82,10 +81,6 @@ export function updateDraft(draft: BookDraft, changes: Partial<BookDraft>): Book
         : changedDraft.thickness,
     spineColor: normalizeHexColor(changedDraft.hexText) ?? draft.spineColor,
   };
-}
-
-export function isDraftChanged(draft: BookDraft, initialDraft: BookDraft): boolean {
-  return JSON.stringify(draft) !== JSON.stringify(initialDraft);
 }
 
 export function getPreviewBook(draft: BookDraft): SpineBook {

@@ -17,6 +17,12 @@ export function parseWholeNumber(input: string): number | null {
   return Number(text.replace(/\D/g, ''));
 }
 
+/** Like `parseWholeNumber`, but also null for a value outside 1 to `maxValue`. */
+export function parsePositiveInteger(input: string, maxValue: number): number | null {
+  const value = parseWholeNumber(input);
+  return value !== null && value >= 1 && value <= maxValue ? value : null;
+}
+
 /** Trims `text` and replaces each run of whitespace, line breaks included, with one space. */
 export function collapseWhitespace(text: string): string {
   return text.trim().replace(/\s+/g, ' ');
@@ -29,6 +35,10 @@ export function normalizeForSearch(text: string): string {
     .replace(/[\u0300-\u036f]/g, '')
     .replace(/[‘’]/g, "'")
     .toLowerCase();
+}
+
+export function includesEveryWord(text: string, words: readonly string[]): boolean {
+  return words.every((word) => text.includes(word));
 }
 
 /** Returns the message for `text` above `maxLength` code points, and otherwise undefined. */

@@ -1,4 +1,5 @@
 import {
+  PLANS,
   PRODUCT_IDS,
   type Plan,
   type Product,
@@ -7,7 +8,6 @@ import {
 } from '@/services/purchases';
 import type { Spec as BillingModule, StoreProduct } from './specs/NativeBilling';
 
-const PLANS: Plan[] = ['monthly', 'yearly', 'lifetime'];
 const PLUS_PRODUCT_IDS = PLANS.map((plan) => PRODUCT_IDS[plan]);
 
 function getPlanProduct(storeProducts: StoreProduct[], plan: Plan): Product {

@@ -8,6 +8,9 @@ export const PRODUCT_IDS = {
 export type Plan = keyof typeof PRODUCT_IDS;
 export type ProductId = (typeof PRODUCT_IDS)[Plan];
 
+/** In display order. */
+export const PLANS: readonly Plan[] = ['monthly', 'yearly', 'lifetime'];
+
 export interface Product {
   id: ProductId;
   plan: Plan;

@@ -5,10 +5,10 @@ import { IconButton } from '@/components/IconButton';
 import { PressableArea } from '@/components/PressableArea';
 import { RowGroupItem } from '@/components/RowGroupItem';
 import { SelectionMark } from '@/components/SelectionMark';
+import { describeBookRow } from '@/logic/book-labels';
 import type { Book } from '@/schemas/book';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme-context';
-import { describeBookRow } from './book-row-label';
 import { BookSummary } from './BookSummary';
 
 interface BookRowProps {

@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { PRODUCT_IDS, type Plan } from '@/services/purchases';
+import { PLANS } from '@/services/purchases';
 import { SPACING } from '@/theme/metrics';
 import { PlanOption } from './PlanOption';
 import type { PaywallController } from './use-paywall';
-
-const PLANS = Object.keys(PRODUCT_IDS) as Plan[];
 
 export function PlanList({ paywall }: { paywall: PaywallController }): ReactElement {
   const { productsQuery, billing, selectedPlan, selectPlan } = paywall;

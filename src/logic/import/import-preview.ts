@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '@/logic/text';
+import { includesEveryWord, normalizeForSearch } from '@/logic/text';
 import type { Book } from '@/schemas/book';
 import { inferDateOrder, isAmbiguousDate, type DateOrder, type ImportedDate } from './dates';
 import {
@@ -118,5 +118,5 @@ export function getNewRows(
 /** Returns the rows whose title or author contains every word of `query`. */
 export function filterRows(rows: readonly BookRow[], query: string): BookRow[] {
   const words = normalizeForSearch(query).split(' ');
-  return rows.filter((row) => words.every((word) => row.duplicateKey.includes(word)));
+  return rows.filter((row) => includesEveryWord(row.duplicateKey, words));
 }

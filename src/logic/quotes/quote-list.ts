@@ -1,4 +1,4 @@
-import { normalizeForSearch } from '@/logic/text';
+import { includesEveryWord, normalizeForSearch } from '@/logic/text';
 import type { Book } from '@/schemas/book';
 import type { Quote } from '@/schemas/quote';
 
@@ -38,6 +38,6 @@ export function createQuoteSearchIndex(entries: readonly QuoteEntry[]): QuoteSea
 export function searchQuotes(searchIndex: QuoteSearchIndex, query: string): QuoteEntry[] {
   const words = normalizeForSearch(query).split(' ');
   return searchIndex
-    .filter(({ searchText }) => words.every((word) => searchText.includes(word)))
+    .filter(({ searchText }) => includesEveryWord(searchText, words))
     .map(({ entry }) => entry);
 }

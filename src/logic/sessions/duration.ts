@@ -1,5 +1,5 @@
 import { formatCount, formatInteger } from '@/logic/format';
-import { parseWholeNumber } from '@/logic/text';
+import { parsePositiveInteger } from '@/logic/text';
 
 const MAX_SESSION_MINUTES = 24 * 60;
 
@@ -10,8 +10,7 @@ export function getWholeMinutes(seconds: number): number {
 }
 
 export function parseMinutes(text: string): number | null {
-  const minutes = parseWholeNumber(text);
-  return minutes !== null && minutes >= 1 && minutes <= MAX_SESSION_MINUTES ? minutes : null;
+  return parsePositiveInteger(text, MAX_SESSION_MINUTES);
 }
 
 /** Converts `minutes` to seconds. Unchanged minutes keep the exact `activeSeconds`. */

@@ -1,9 +1,9 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import type { BookDetails } from '@/logic/book-changes';
 import {
   createEditDraft,
   createNewBookDraft,
-  isDraftChanged,
   updateDraft,
   validateDraft,
   type BookDraft,
@@ -66,7 +66,7 @@ export function useBookForm(book: Book | undefined, shelfId: string | undefined)
     draft,
     errors: submitCount > 0 ? errors : {},
     submitCount,
-    isChanged: isDraftChanged(draft, initialDraft),
+    isChanged: !shallow(draft, initialDraft),
     changeDraft: (changes) => setDraft((currentDraft) => updateDraft(currentDraft, changes)),
     saveDraft,
     startNextDraft,

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { shallow } from 'zustand/shallow';
 import {
   createQuoteDraft,
   validateQuoteDraft,
@@ -36,7 +37,7 @@ export function useQuoteForm(context: QuoteFormContext): QuoteForm {
       text: isSubmitted || draft.text.trim() !== '' ? errors.text : undefined,
       page: isSubmitted ? errors.page : undefined,
     },
-    isChanged: draft.text !== initialDraft.text || draft.pageText !== initialDraft.pageText,
+    isChanged: !shallow(draft, initialDraft),
     submitCount,
     changeDraft: (changes) => setDraft((currentDraft) => ({ ...currentDraft, ...changes })),
     submitDraft: async (saveContent) => {
