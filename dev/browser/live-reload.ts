@@ -1,4 +1,4 @@
-/** Reloads the page when Metro reports a changed source file. Automated browsers are left alone. */
+/** Reloads the page when Metro reports a changed source file. Disabled under WebDriver. */
 export function enableLiveReload(): void {
   const bundleUrl = document.querySelector<HTMLScriptElement>('script[src]')?.src;
   if (navigator.webdriver || bundleUrl === undefined) return;

@@ -19,7 +19,7 @@ declare global {
   }
 }
 
-/** A reload is an app restart, which the store account and the clock outlast. */
+/** A reload is an app restart, so the store account and the clock offset persist across it. */
 function persistDeviceState({ purchases, clock }: PreviewServices): void {
   const state: { isEntitled?: boolean; offsetMs?: number } = JSON.parse(
     localStorage.getItem(DEVICE_STATE_KEY) ?? '{}',

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '@/services/storage';
 
-export function createMemoryStorage(): KeyValueStorage {
+function createMemoryStorage(): KeyValueStorage {
   const values = new Map<string, string>();
   return {
     getMany: async (keys) => Object.fromEntries(keys.map((key) => [key, values.get(key) ?? null])),

@@ -3,7 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 import { createThemedStyles } from '@/theme/theme-context';
 import { TEXT_STYLES, type TextVariant } from '@/theme/typography';
 
-export type TextTone = 'default' | 'muted' | 'accent' | 'danger';
+type TextTone = 'default' | 'muted' | 'accent' | 'danger';
 
 interface AppTextProps extends TextProps {
   variant?: TextVariant;

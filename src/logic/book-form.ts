@@ -51,7 +51,7 @@ export function createNewBookDraft(library: Library, id: string, shelfId?: strin
   };
 }
 
-export function createEditDraft(book: Book): BookDraft {
+export function createBookEditDraft(book: Book): BookDraft {
   const { id, title, author, pageCount, spineColor, height, thickness, shelfId } = book;
   return {
     id,
@@ -68,7 +68,7 @@ export function createEditDraft(book: Book): BookDraft {
 }
 
 /** Applies `changes` and updates the values that follow from them. */
-export function updateDraft(draft: BookDraft, changes: Partial<BookDraft>): BookDraft {
+export function updateBookDraft(draft: BookDraft, changes: Partial<BookDraft>): BookDraft {
   const changedDraft = { ...draft, ...changes };
   const isThicknessDerived = draft.isThicknessDerived && changes.thickness === undefined;
   const pageCount = parsePageCount(changedDraft.pageCountText);
@@ -83,7 +83,7 @@ export function updateDraft(draft: BookDraft, changes: Partial<BookDraft>): Book
   };
 }
 
-export function getPreviewBook(draft: BookDraft): SpineBook {
+export function getDraftSpine(draft: BookDraft): SpineBook {
   return {
     ...draft,
     title: collapseWhitespace(draft.title).slice(0, 2 * MAX_TITLE_LENGTH),
@@ -92,7 +92,7 @@ export function getPreviewBook(draft: BookDraft): SpineBook {
 }
 
 /** `details` is null exactly when `errors` has an entry. */
-export function validateDraft(draft: BookDraft): {
+export function validateBookDraft(draft: BookDraft): {
   details: BookDetails | null;
   errors: BookFormErrors;
 } {

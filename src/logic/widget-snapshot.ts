@@ -29,7 +29,7 @@ function findLatest<Item>(
   return items.reduce((latest, item) => (getTime(item) >= getTime(latest) ? item : latest));
 }
 
-/** A book whose page was only set by hand has no reading time, so it ranks after any with a session. */
+/** A book whose page was only set manually has no reading time, so it ranks after any with a session. */
 function findLastReadBook({ books, sessions }: ReadingLog): Book | undefined {
   const unfinishedBooks = books.filter((book) => getReadingStatus(book) !== 'finished');
   const booksById = new Map(unfinishedBooks.map((book) => [book.id, book]));

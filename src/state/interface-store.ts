@@ -37,7 +37,7 @@ export interface Choice<Value> {
 export type DialogContent =
   ({ kind: 'confirmation' } & Confirmation) | ({ kind: 'choice' } & Choice<unknown>);
 
-export interface DialogRequest {
+interface DialogRequest {
   content: DialogContent;
   /** Receives the chosen value, true for a confirmation, or null when the dialog is dismissed. */
   resolve(answer: unknown): void;

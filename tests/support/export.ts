@@ -25,7 +25,7 @@ export async function selectShelf(name: string) {
   layOutPreview();
 }
 
-export function getCaptureView() {
+function getCaptureView() {
   return screen.getByTestId('capture-view', INCLUDE_HIDDEN);
 }
 

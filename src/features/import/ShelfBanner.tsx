@@ -8,12 +8,12 @@ import { getRowWidth, hasOrnamentSpace, ROW_HEIGHT, wrapBooks } from '@/logic/la
 import type { SpineBook } from '@/schemas/book';
 import { GUTTER, RADIUS, SPACING } from '@/theme/metrics';
 
-const WINDOW_HEIGHT_SHARE = 0.18;
+const WINDOW_HEIGHT_FRACTION = 0.18;
 const MIN_SCALE = 0.55;
 
 /** The first row of `books` against the theme's wall. */
 export function ShelfBanner({ books }: { books: readonly SpineBook[] }): ReactElement {
-  const targetHeight = useWindowDimensions().height * WINDOW_HEIGHT_SHARE;
+  const targetHeight = useWindowDimensions().height * WINDOW_HEIGHT_FRACTION;
   const scale = clamp(targetHeight / ROW_HEIGHT, MIN_SCALE, 1);
   const shelfWidth = (useContentWidth() - 2 * GUTTER) / scale;
   const rowWidth = getRowWidth(shelfWidth);

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { formatCount } from '@/logic/format';
-import { createBookDraft, type BookDraft } from '@/logic/import/book-drafts';
+import { createBookDraft, type ImportedBookDraft } from '@/logic/import/book-drafts';
 import type { DateOrder } from '@/logic/import/dates';
 import type { BookRow } from '@/logic/import/parse-row';
 import { useLibraryStore, useServices } from '@/state/app-context';
@@ -11,8 +11,8 @@ import { useShowOnShelf } from '@/state/use-show-on-shelf';
 import { useShowToast } from '@/state/use-show-toast';
 import { runInBatches } from './run-in-batches';
 
-/** The rest of the meter stands for the write, which is atomic and reports no progress. */
-const DRAFT_PROGRESS_SHARE = 0.8;
+/** The remaining fraction is for the write, which is atomic and reports no progress. */
+const DRAFT_PROGRESS_FRACTION = 0.8;
 
 interface SaveImport {
   /** From 0 to 1 while saving, and otherwise null. */
@@ -30,7 +30,7 @@ export function useSaveImport(): SaveImport {
   const [progress, setProgress] = useState<number | null>(null);
   const { runTask } = useExclusiveTask();
 
-  async function saveDrafts(drafts: readonly BookDraft[]): Promise<void> {
+  async function saveDrafts(drafts: readonly ImportedBookDraft[]): Promise<void> {
     const bookIds = await importBooks(store, drafts);
     if (bookIds[0] === undefined) {
       showToast({ message: 'These books are already on your shelves' });
@@ -42,11 +42,11 @@ export function useSaveImport(): SaveImport {
 
   async function saveRows(rows: readonly BookRow[], dateOrder: DateOrder): Promise<void> {
     const options = { dateOrder, now: clock.getNow() };
-    const drafts: BookDraft[] = [];
+    const drafts: ImportedBookDraft[] = [];
     await runInBatches(
       rows,
       (row) => drafts.push(createBookDraft(row, drafts, options)),
-      (fraction) => setProgress(fraction * DRAFT_PROGRESS_SHARE),
+      (fraction) => setProgress(fraction * DRAFT_PROGRESS_FRACTION),
     );
     await runAction(() => saveDrafts(drafts));
     setProgress(null);

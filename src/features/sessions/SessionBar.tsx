@@ -47,7 +47,7 @@ function OpenSessionBar({ session, book }: OpenSession): ReactElement {
   );
 }
 
-/** The shelf's way back to the open session, if there is one. */
+/** Links the Shelf screen to the open session, if there is one. */
 export function SessionBar(): ReactElement | undefined {
   const openSession = useOpenSession();
   return openSession && <OpenSessionBar {...openSession} />;

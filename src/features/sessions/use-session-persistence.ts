@@ -6,7 +6,7 @@ import { useSessionRecovery } from './use-session-recovery';
 
 const CHECKPOINT_INTERVAL_MS = 15_000;
 
-/** Lets a session outlast a kill: recovers it at launch, and writes checkpoints while it runs. */
+/** Recovers the open session at launch, and writes checkpoints while it runs. */
 export function useSessionPersistence(): void {
   const { lifecycle } = useServices();
   const store = useLibraryStore();

@@ -5,7 +5,7 @@ import { hasPlusFeatures, type Tier } from '@/logic/tier-limits';
 import type { Book } from '@/schemas/book';
 import type { Library } from '@/schemas/library';
 import type { Shelf } from '@/schemas/shelf';
-import type { BookDraft } from './book-drafts';
+import type { ImportedBookDraft } from './book-drafts';
 import { getDuplicateKey } from './parse-row';
 import { NO_STATUS } from './statuses';
 
@@ -16,19 +16,19 @@ interface AppendOptions {
 }
 
 export function excludeExistingBooks(
-  drafts: readonly BookDraft[],
+  drafts: readonly ImportedBookDraft[],
   books: readonly Book[],
-): BookDraft[] {
+): ImportedBookDraft[] {
   const existingKeys = new Set(books.map(getDuplicateKey));
   return drafts.filter((draft) => !existingKeys.has(draft.duplicateKey));
 }
 
-/** The key null stands for the library's first shelf. */
+/** The key `null` selects the library's first shelf. */
 function groupDraftsByShelfName(
-  drafts: readonly BookDraft[],
+  drafts: readonly ImportedBookDraft[],
   tier: Tier,
-): Map<string | null, BookDraft[]> {
-  const groups = new Map<string | null, BookDraft[]>();
+): Map<string | null, ImportedBookDraft[]> {
+  const groups = new Map<string | null, ImportedBookDraft[]>();
   for (const draft of drafts) {
     const shelfName =
       hasPlusFeatures(tier) && draft.status !== NO_STATUS ? draft.status.label : null;
@@ -50,7 +50,7 @@ function findShelf(shelves: readonly Shelf[], name: string | null): Shelf | unde
  */
 export function appendDrafts(
   library: Library,
-  drafts: readonly BookDraft[],
+  drafts: readonly ImportedBookDraft[],
   { now, tier, createId }: AppendOptions,
 ): Library {
   if (drafts.length === 0) return library;

@@ -19,7 +19,7 @@ const MIN_TALL_PAGE_COUNT = 200;
 const MAX_SHORT_PAGE_COUNT = 500;
 
 /** A book that has no shelf yet. */
-export interface BookDraft {
+export interface ImportedBookDraft {
   book: Omit<Book, 'shelfId' | 'position'>;
   duplicateKey: string;
   status: ImportStatus;
@@ -65,12 +65,12 @@ function getProgress(
   }
 }
 
-/** `previousDrafts` are the books that will stand to its left. */
+/** `previousDrafts` are the drafts of the preceding rows, in order. */
 export function createBookDraft(
   row: BookRow,
-  previousDrafts: readonly BookDraft[],
+  previousDrafts: readonly ImportedBookDraft[],
   options: DraftOptions,
-): BookDraft {
+): ImportedBookDraft {
   const { duplicateKey, status } = row;
   const neighbors = previousDrafts.slice(-NEIGHBOR_COUNT);
   const neighborColors = neighbors.map(({ book }) => book.spineColor);
@@ -92,8 +92,11 @@ export function createBookDraft(
   return { book, duplicateKey, status };
 }
 
-export function createBookDrafts(rows: readonly BookRow[], options: DraftOptions): BookDraft[] {
-  const drafts: BookDraft[] = [];
+export function createBookDrafts(
+  rows: readonly BookRow[],
+  options: DraftOptions,
+): ImportedBookDraft[] {
+  const drafts: ImportedBookDraft[] = [];
   for (const row of rows) drafts.push(createBookDraft(row, drafts, options));
   return drafts;
 }

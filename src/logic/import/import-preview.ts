@@ -19,7 +19,7 @@ export interface StatusGroup {
   rows: BookRow[];
 }
 
-export interface RepeatedRow extends BookRow {
+interface RepeatedRow extends BookRow {
   keptRowNumber: number;
 }
 

@@ -7,7 +7,7 @@ export interface ImportStatus {
   key: string;
   /** On Plus, also the name of the shelf. */
   label: string;
-  /** Null when the status does not tell; a date read then marks the book as finished. */
+  /** Null for a custom or missing status; a date read then marks the book as finished. */
   readingStatus: ReadingStatus | null;
 }
 

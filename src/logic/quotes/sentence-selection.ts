@@ -5,7 +5,7 @@ const OUTER_QUOTATION_MARKS_PATTERN = /^[“‘"«„「『] ?| ?[”’"»“�
 /** A ’ before a letter is an apostrophe. */
 const QUOTATION_MARK_PATTERN = /[“”‘"«»„「」『』]|’(?!\p{L})/u;
 
-export interface Sentence {
+interface Sentence {
   /** The position on the page, counted across paragraphs. */
   index: number;
   text: string;

@@ -63,8 +63,9 @@ export function appendPastSession(library: Library, details: SessionDetails, now
     activeSeconds: minutes * 60,
   };
   const nextLibrary = { ...library, sessions: [...library.sessions, session] };
-  const movesBook = session.endPage > book.currentPage && isLatestSession(nextLibrary, session);
-  return movesBook ? moveBookToEndPage(nextLibrary, session, now) : nextLibrary;
+  const shouldMoveBook =
+    session.endPage > book.currentPage && isLatestSession(nextLibrary, session);
+  return shouldMoveBook ? moveBookToEndPage(nextLibrary, session, now) : nextLibrary;
 }
 
 /**
@@ -89,11 +90,11 @@ export function applySessionDetails(
     activeSeconds: applyMinutes(previous.activeSeconds, minutes),
   };
   const nextLibrary = { ...library, sessions: replaceRecord(library.sessions, session) };
-  const movesBook =
+  const shouldMoveBook =
     session.endPage !== previous.endPage &&
     (book.currentPage === previous.endPage || session.endPage > book.currentPage) &&
     isLatestSession(nextLibrary, session);
-  return movesBook ? moveBookToEndPage(nextLibrary, session, now) : nextLibrary;
+  return shouldMoveBook ? moveBookToEndPage(nextLibrary, session, now) : nextLibrary;
 }
 
 /** Returns the page that the book returns to when `session` is removed, or null if it stays. */

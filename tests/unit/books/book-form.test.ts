@@ -1,15 +1,15 @@
 import {
-  createEditDraft,
+  createBookEditDraft,
   createNewBookDraft,
   parsePageCount,
-  updateDraft,
-  validateDraft,
+  updateBookDraft,
+  validateBookDraft,
 } from '@/logic/book-form';
 import { normalizeHexColor } from '@/logic/color';
 import { createBook, createBooks, createLibrary, TWO_SHELVES } from '../../support/library';
 
 const newDraft = createNewBookDraft(createLibrary(), 'book-1');
-const validDraft = updateDraft(newDraft, { title: 'Moon Harbor', pageCountText: '320' });
+const validDraft = updateBookDraft(newDraft, { title: 'Moon Harbor', pageCountText: '320' });
 
 test.each([
   [' 320 ', 320],
@@ -36,28 +36,28 @@ test.each(['abc', '#ABC', 'aabbcc', ' #aabbcc '])(
   },
 );
 
-test('validateDraft reports an invalid hex value', () => {
-  expect(validateDraft({ ...validDraft, hexText: '#12' }).errors).toEqual({
+test('validateBookDraft reports an invalid hex value', () => {
+  expect(validateBookDraft({ ...validDraft, hexText: '#12' }).errors).toEqual({
     hex: 'Enter a colour like #1E2F52.',
   });
 });
 
-test('validateDraft counts the title in code points', () => {
-  expect(validateDraft({ ...validDraft, title: '📚'.repeat(200) }).errors).toEqual({});
+test('validateBookDraft counts the title in code points', () => {
+  expect(validateBookDraft({ ...validDraft, title: '📚'.repeat(200) }).errors).toEqual({});
 });
 
 test.each([
   ['title', 201, 'Use 200 characters or fewer. This has 201.'],
   ['author', 121, 'Use 120 characters or fewer. This has 121.'],
-])('validateDraft rejects a %s of %i characters', (field, length, expectedError) => {
-  expect(validateDraft({ ...validDraft, [field]: 'x'.repeat(length) })).toEqual({
+])('validateBookDraft rejects a %s of %i characters', (field, length, expectedError) => {
+  expect(validateBookDraft({ ...validDraft, [field]: 'x'.repeat(length) })).toEqual({
     details: null,
     errors: { [field]: expectedError },
   });
 });
 
-test('validateDraft rejects a title of only whitespace', () => {
-  expect(validateDraft({ ...validDraft, title: ' \n ' }).errors).toEqual({
+test('validateBookDraft rejects a title of only whitespace', () => {
+  expect(validateBookDraft({ ...validDraft, title: ' \n ' }).errors).toEqual({
     title: 'Enter the book’s title.',
   });
 });
@@ -69,25 +69,25 @@ test.each([
   ['320', 3],
   ['5000', 10],
 ])('a new draft of %s pages has thickness %i', (pageCountText, expected) => {
-  expect(updateDraft(newDraft, { pageCountText }).thickness).toBe(expected);
+  expect(updateBookDraft(newDraft, { pageCountText }).thickness).toBe(expected);
 });
 
 test('thickness stops following the page count once it is set', () => {
-  const draft = updateDraft(newDraft, { thickness: 2 });
+  const draft = updateBookDraft(newDraft, { thickness: 2 });
 
-  expect(updateDraft(draft, { pageCountText: '900' }).thickness).toBe(2);
+  expect(updateBookDraft(draft, { pageCountText: '900' }).thickness).toBe(2);
 });
 
 test('thickness does not follow the page count in an edit draft', () => {
-  const draft = createEditDraft(createBook({ thickness: 3 }));
+  const draft = createBookEditDraft(createBook({ thickness: 3 }));
 
-  expect(updateDraft(draft, { pageCountText: '900' }).thickness).toBe(3);
+  expect(updateBookDraft(draft, { pageCountText: '900' }).thickness).toBe(3);
 });
 
 test('a partly typed hex value keeps the previous spine colour', () => {
-  const draft = updateDraft(newDraft, { hexText: '#112233' });
+  const draft = updateBookDraft(newDraft, { hexText: '#112233' });
 
-  expect(updateDraft(draft, { hexText: '#1122' }).spineColor).toBe('#112233');
+  expect(updateBookDraft(draft, { hexText: '#1122' }).spineColor).toBe('#112233');
 });
 
 test('a new draft uses the shelf of the most recently added book', () => {

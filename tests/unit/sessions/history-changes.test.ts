@@ -136,7 +136,7 @@ describe('applySessionDetails', () => {
 describe('removeSession', () => {
   test.each([
     ['the latest session returns to its startPage', LATEST, 40, 25],
-    ['the latest session leaves a page set by hand', LATEST, 200, 200],
+    ['the latest session leaves a page set manually', LATEST, 200, 200],
     ['an earlier session leaves currentPage', EARLIER, 20, 20],
   ])('of %s', (_title, session, currentPage, expectedPage) => {
     const { books } = removeSession(createLog({ currentPage }), session.id, NOW);

@@ -50,7 +50,7 @@ test.each([
   expect(describeSessionStart(createSessionAt(localTime), '2027-01-08')).toBe(expectedText);
 });
 
-test('describeSessionStart omits the time of a session added by hand', () => {
+test('describeSessionStart omits the time of a session added manually', () => {
   const session = createSessionAt('2027-01-07T23:59', { endedAt: null });
 
   expect(describeSessionStart(session, '2027-01-08')).toBe('Yesterday');

@@ -222,7 +222,7 @@ describe('pages read', () => {
     await saveSession(store, { endPage, minutes: 10 });
   }
 
-  test('exclude a page set by hand', async () => {
+  test('exclude a page set manually', async () => {
     const { store } = await createLoadedStore(READER_DEVICE);
 
     await saveCurrentPage(store, BOOK_ID, 200);

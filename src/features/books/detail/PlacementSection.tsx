@@ -27,7 +27,7 @@ const MOVE_ICONS = {
   shelf: Library,
 };
 
-/** Where the book stands, and the way to move it without dragging. */
+/** The book's shelf and position, with the moves that replace dragging. */
 export function PlacementSection({ book }: { book: Book }): ReactElement {
   const shelves = useTable('shelves');
   const shelfBookCount = countShelfBooks(useTable('books'), book.shelfId);

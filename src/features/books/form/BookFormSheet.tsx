@@ -5,7 +5,7 @@ import { FieldLabel } from '@/components/FieldLabel';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { BottomSheet } from '@/components/sheet/BottomSheet';
 import { useSheet } from '@/components/sheet/use-sheet';
-import { getPreviewBook } from '@/logic/book-form';
+import { getDraftSpine } from '@/logic/book-form';
 import type { Book } from '@/schemas/book';
 import { useDialogs } from '@/state/use-dialogs';
 import { useShowToast } from '@/state/use-show-toast';
@@ -73,7 +73,7 @@ export function BookFormSheet({ book, shelfId }: BookFormSheetProps): ReactEleme
       footer={footer}
     >
       <View style={styles.top}>
-        <SpinePreview book={getPreviewBook(draft)} />
+        <SpinePreview book={getDraftSpine(draft)} />
         <BookTextFields form={form} titleRef={titleRef} />
       </View>
       <ColorPicker

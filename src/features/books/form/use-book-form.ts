@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { shallow } from 'zustand/shallow';
 import type { BookDetails } from '@/logic/book-changes';
 import {
-  createEditDraft,
+  createBookEditDraft,
   createNewBookDraft,
-  updateDraft,
-  validateDraft,
+  updateBookDraft,
+  validateBookDraft,
   type BookDraft,
   type BookFormErrors,
 } from '@/logic/book-form';
@@ -38,11 +38,11 @@ export function useBookForm(book: Book | undefined, shelfId: string | undefined)
   const [initialDraft, setInitialDraft] = useState(() =>
     book === undefined
       ? createNewBookDraft(store.getState().library, createId(), shelfId)
-      : createEditDraft(book),
+      : createBookEditDraft(book),
   );
   const [draft, setDraft] = useState(initialDraft);
   const [submitCount, setSubmitCount] = useState(0);
-  const { details, errors } = validateDraft(draft);
+  const { details, errors } = validateBookDraft(draft);
 
   async function saveDraft(): Promise<BookDetails | null> {
     setSubmitCount(submitCount + 1);
@@ -67,7 +67,7 @@ export function useBookForm(book: Book | undefined, shelfId: string | undefined)
     errors: submitCount > 0 ? errors : {},
     submitCount,
     isChanged: !shallow(draft, initialDraft),
-    changeDraft: (changes) => setDraft((currentDraft) => updateDraft(currentDraft, changes)),
+    changeDraft: (changes) => setDraft((currentDraft) => updateBookDraft(currentDraft, changes)),
     saveDraft,
     startNextDraft,
   };

@@ -7,7 +7,7 @@ import type { SentenceSelection } from '@/logic/quotes/sentence-selection';
 import { SPACING } from '@/theme/metrics';
 import { createThemedStyles } from '@/theme/theme-context';
 
-/** A full page scrolls inside this share of the window, so the Quote field stays in view. */
+/** A full page scrolls inside this fraction of the window, so the Quote field stays in view. */
 const MAX_WINDOW_HEIGHT_FRACTION = 0.4;
 
 interface SentencePickerProps {
