@@ -1,6 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
-import { getSpine, openApp, openMenuItem, tapButton } from './support/app';
-import { chooseOption } from './support/shelves';
+import { chooseOption, getSpine, openApp, openMenuItem, tapButton } from './support/app';
 import { getCenter, startTouch } from './support/touch';
 
 async function openAllBooks(page: Page, scenario: string) {

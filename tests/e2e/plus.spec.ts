@@ -1,4 +1,5 @@
 import { expect, test, type Page } from '@playwright/test';
+import { DAY_MS } from '../support/durations';
 import {
   advanceClock,
   dragBook,
@@ -12,8 +13,6 @@ import {
   tapButton,
 } from './support/app';
 import { getCenter } from './support/touch';
-
-const DAY_MS = 86_400_000;
 
 async function saveTwentySixthBook(page: Page) {
   await openApp(page, 'scenario=free-full');

@@ -1,5 +1,6 @@
 import { expect, test, type Page } from '@playwright/test';
 import {
+  chooseOption,
   fillField,
   getButton,
   getSpine,
@@ -7,13 +8,9 @@ import {
   openMenuItem,
   readStoredRecords,
   tapButton,
-} from './support/app';
-import {
-  chooseOption,
-  getShelfCard,
-  touchShelfHandle,
   updateStoredRecords,
-} from './support/shelves';
+} from './support/app';
+import { getShelfCard, touchShelfHandle } from './support/shelves';
 import { getCenter, startTouch } from './support/touch';
 
 const CARD_WIDTH = 358;

@@ -12,6 +12,7 @@ import {
 } from '../support/library';
 import {
   advanceTimers,
+  emitUrl,
   fillField,
   openMenuItem,
   pressButton,
@@ -160,8 +161,7 @@ describe('selection', () => {
     const services = await renderAllBooks();
     await selectBooks(['Emma']);
 
-    act(() => services.links.emitEvent('spinery://book/Villette'));
-    await advanceTimers();
+    await emitUrl(services, 'spinery://book/Villette');
 
     expect(screen.getByRole('heading', { name: 'Villette' })).toBeOnTheScreen();
   });

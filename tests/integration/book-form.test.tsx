@@ -9,11 +9,11 @@ import {
   TWO_SHELVES,
 } from '../support/library';
 import {
-  advanceTimers,
   fillField,
   getSpine,
   openBook,
   pressButton,
+  pressButtonTwice,
   pressElement,
   renderApp,
 } from '../support/render-app';
@@ -120,10 +120,7 @@ test('Save pressed twice with 24 books returns to a shelf of 25 books', async ()
   await renderApp({ books: createNumberedBooks(24) });
   await fillNewBook();
 
-  const saveButton = screen.getByRole('button', { name: 'Save' });
-  fireEvent.press(saveButton);
-  fireEvent.press(saveButton);
-  await advanceTimers();
+  await pressButtonTwice('Save');
 
   expect(screen.getByText('25 of 25 books')).toBeOnTheScreen();
 });

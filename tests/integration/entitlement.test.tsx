@@ -1,6 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/logic/default-library';
+import { WEEK_MS } from '../support/durations';
 import { createBooks, createDevice, TWO_SHELVES } from '../support/library';
+import { lapseSubscription } from '../support/purchases';
 import {
   advanceTimers,
   emitLifecycleState,
@@ -10,7 +12,6 @@ import {
   pressButton,
 } from '../support/render-app';
 
-const WEEK_MS = 604_800_000;
 const PLUS_CAPTION = '2 books';
 const FREE_CAPTION = '2 of 25 books';
 
@@ -43,9 +44,7 @@ describe('the entitlement check', () => {
 
   test('a lapse is detected on foreground', async () => {
     const services = await launchCachedPlus();
-    services.purchases.isEntitled = false;
-
-    await emitLifecycleState(services, 'active');
+    await lapseSubscription(services);
 
     expect(screen.getByText(FREE_CAPTION)).toBeOnTheScreen();
   });

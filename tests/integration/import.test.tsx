@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/fake-services';
 import { createNumberedFile, getNoon } from '../support/import';
 import {
@@ -8,12 +8,13 @@ import {
   type DeviceOptions,
 } from '../support/library';
 import {
-  advanceTimers,
+  emitUrl,
   fillField,
   getSpine,
   openBook,
   openMenuItem,
   pressButton,
+  pressButtonTwice,
   pressElement,
   renderApp,
 } from '../support/render-app';
@@ -152,11 +153,8 @@ describe('adding', () => {
 
   test('a double tap adds each book once', async () => {
     const services = await openFile(FILE_TEXT);
-    const addButton = screen.getByRole('button', { name: 'Add 3 books' });
 
-    fireEvent.press(addButton);
-    fireEvent.press(addButton);
-    await advanceTimers();
+    await pressButtonTwice('Add 3 books');
 
     expect(await readStoredTitles(services)).toEqual(['Emma', 'Kim', 'Walden']);
   });
@@ -221,8 +219,7 @@ describe('the free limit', () => {
     await pressButton('Choose 25');
     await pressButton('Choose the first 25');
 
-    services.links.emitEvent('spinery://upgrade');
-    await advanceTimers();
+    await emitUrl(services, 'spinery://upgrade');
     await pressButton('Keep editing');
 
     expect(screen.getByText('25 of 25 chosen')).toBeOnTheScreen();

@@ -5,6 +5,7 @@ import {
   emitLifecycleState,
   fillField,
   pressButton,
+  pressButtonTwice,
   pressElement,
 } from '../support/render-app';
 
@@ -143,11 +144,8 @@ describe('viewfinder', () => {
   test('the shutter pressed twice takes one photo', async () => {
     const { services } = await renderBookWithCamera();
     await pressButton('Capture quote');
-    const shutter = screen.getByRole('button', { name: 'Take photo' });
 
-    fireEvent.press(shutter);
-    fireEvent.press(shutter);
-    await advanceTimers();
+    await pressButtonTwice('Take photo');
 
     expect(services.textRecognizer.requestedScripts).toEqual(['latin']);
   });

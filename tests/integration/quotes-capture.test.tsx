@@ -1,13 +1,13 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createBook, readStoredLibrary } from '../support/library';
+import { lapseSubscription } from '../support/purchases';
 import { getQuoteField, photographPage, renderBookWithCamera } from '../support/quote-capture';
 import {
-  advanceTimers,
-  emitLifecycleState,
   fillField,
   openBook,
   openMenuItem,
   pressButton,
+  pressButtonTwice,
   pressElement,
   renderApp,
 } from '../support/render-app';
@@ -144,11 +144,8 @@ describe('saving', () => {
 
   test('Save pressed twice adds one quote and returns to Book Detail', async () => {
     await renderTypedQuote();
-    const saveButton = screen.getByRole('button', { name: SAVE_LABEL });
 
-    fireEvent.press(saveButton);
-    fireEvent.press(saveButton);
-    await advanceTimers();
+    await pressButtonTwice(SAVE_LABEL);
 
     expect(screen.getByRole('heading', { name: 'Quotes · 1' })).toBeOnTheScreen();
   });
@@ -195,8 +192,7 @@ describe('without Plus', () => {
 
   test('Save after a lapse opens the Paywall, and closing it returns to the text', async () => {
     const services = await renderTypedQuote();
-    services.purchases.isEntitled = false;
-    await emitLifecycleState(services, 'active');
+    await lapseSubscription(services);
 
     await pressButton(SAVE_LABEL);
     expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();

@@ -2,8 +2,9 @@
 import '@shopify/flash-list/jestSetup';
 import { screen } from '@testing-library/react-native';
 import { createBook, readStoredLibrary } from '../support/library';
+import { queryPaywall } from '../support/purchases';
 import { fillField, pressButton } from '../support/render-app';
-import { queryPaywall, renderBookDetail } from '../support/session-flows';
+import { renderBookDetail } from '../support/session-flows';
 import { createSessionAt } from '../support/sessions';
 
 const SESSION = createSessionAt('2027-01-07T21:40', {

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/fake-services';
+import { MINUTE_MS } from '../support/durations';
 import {
   advanceTimers,
   emitLifecycleState,
@@ -9,7 +10,7 @@ import {
   renderApp,
 } from '../support/render-app';
 import { renderRunningSession } from '../support/session-flows';
-import { createPausedSession, MINUTE_MS, READER_DEVICE } from '../support/sessions';
+import { createPausedSession, READER_DEVICE } from '../support/sessions';
 
 async function killAndRelaunch(services: FakeServices, closedMinutes: number) {
   await emitLifecycleState(services, 'background');

@@ -1,5 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { MINUTE_MS } from '../support/durations';
 import { createBook, readStoredLibrary } from '../support/library';
+import { lapseSubscription, queryPaywall } from '../support/purchases';
 import {
   emitLifecycleState,
   fillField,
@@ -7,14 +9,7 @@ import {
   openMenuItem,
   pressButton,
 } from '../support/render-app';
-import {
-  advanceMinutes,
-  lapseSubscription,
-  queryPaywall,
-  renderBookDetail,
-  renderRunningSession,
-} from '../support/session-flows';
-import { MINUTE_MS } from '../support/sessions';
+import { advanceMinutes, renderBookDetail, renderRunningSession } from '../support/session-flows';
 
 async function saveAtPage(pageText: string) {
   fillField('End page', pageText);

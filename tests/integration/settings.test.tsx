@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/logic/default-library';
 import { version } from '../../package.json';
 import {
@@ -10,10 +10,10 @@ import {
   type DeviceOptions,
 } from '../support/library';
 import {
-  advanceTimers,
   fillField,
   openMenuItem,
   pressButton,
+  pressButtonTwice,
   pressElement,
   renderApp,
 } from '../support/render-app';
@@ -148,10 +148,7 @@ describe('Delete all data', () => {
   test('a double tap leaves one shelf', async () => {
     const services = await typeConfirmation();
 
-    const deleteButton = screen.getByRole('button', { name: 'Delete everything' });
-    fireEvent.press(deleteButton);
-    fireEvent.press(deleteButton);
-    await advanceTimers();
+    await pressButtonTwice('Delete everything');
 
     expect((await readStoredLibrary(services)).shelves).toHaveLength(1);
   });

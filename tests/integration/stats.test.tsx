@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createBook, createDevice, NOW, type DeviceOptions } from '../support/library';
+import { lapseSubscription, queryPaywall } from '../support/purchases';
 import {
   emitLifecycleState,
   getSpine,
@@ -8,7 +9,6 @@ import {
   pressButton,
   renderApp,
 } from '../support/render-app';
-import { lapseSubscription, queryPaywall } from '../support/session-flows';
 import { createSessionAt, READER_DEVICE } from '../support/sessions';
 
 const SESSIONS = [

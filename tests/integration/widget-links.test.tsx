@@ -1,15 +1,14 @@
-import { act, screen } from '@testing-library/react-native';
-import type { FakeServices } from '../../dev/fakes/fake-services';
+import { screen } from '@testing-library/react-native';
 import { createBooks, createDevice, type DeviceOptions } from '../support/library';
+import { queryPaywall } from '../support/purchases';
 import {
-  advanceTimers,
+  emitUrl,
   fillField,
   getSpine,
   launchApp,
   openBook,
   pressButton,
 } from '../support/render-app';
-import { queryPaywall } from '../support/session-flows';
 import { createPausedSession } from '../support/sessions';
 
 const BOOK_URL = 'spinery://book/Moon%20Harbor';
@@ -21,11 +20,6 @@ async function launchWithUrl(initialUrl: string | null, options?: DeviceOptions)
   services.links.initialUrl = initialUrl;
   await launchApp(services);
   return services;
-}
-
-async function emitUrl(services: FakeServices, url: string) {
-  act(() => services.links.emitEvent(url));
-  await advanceTimers();
 }
 
 async function expectBookDetailAboveShelf() {

@@ -1,4 +1,6 @@
+import { DAY_MS } from '../support/durations';
 import { createDevice } from '../support/library';
+import { lapseSubscription } from '../support/purchases';
 import {
   emitLifecycleState,
   fillField,
@@ -6,8 +8,8 @@ import {
   pressButton,
   renderApp,
 } from '../support/render-app';
-import { lapseSubscription, renderRunningSession } from '../support/session-flows';
-import { createSessionAt, MINUTE_MS, READER_DEVICE } from '../support/sessions';
+import { renderRunningSession } from '../support/session-flows';
+import { createSessionAt, READER_DEVICE } from '../support/sessions';
 
 const DEVICE = { ...READER_DEVICE, sessions: [createSessionAt('2027-01-07T20:00')] };
 
@@ -43,7 +45,7 @@ test('an unchanged snapshot is not written again', async () => {
 test('a return to the foreground in a new week updates the snapshot', async () => {
   const services = await renderApp(DEVICE);
 
-  services.clock.advanceClock(3 * 24 * 60 * MINUTE_MS);
+  services.clock.advanceClock(3 * DAY_MS);
   await emitLifecycleState(services, 'active');
 
   expect(services.widget.snapshot).toMatchObject({

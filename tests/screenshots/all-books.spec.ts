@@ -1,6 +1,5 @@
 import { test } from '@playwright/test';
-import { openMenuItem, tapButton } from '../e2e/support/app';
-import { chooseOption, updateStoredRecords } from '../e2e/support/shelves';
+import { chooseOption, openMenuItem, tapButton, updateStoredRecords } from '../e2e/support/app';
 import { captureScreen, openThemedApp } from './support';
 
 const LONGEST_TEXT = {

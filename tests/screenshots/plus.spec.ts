@@ -1,9 +1,8 @@
 import { test, type Page } from '@playwright/test';
 import type { PurchaseFake } from '../../dev/purchase-fake';
 import { advanceClock, fillField, openMenuItem, tapButton } from '../e2e/support/app';
+import { DAY_MS } from '../support/durations';
 import { captureScreen, openThemedApp } from './support';
-
-const DAY_MS = 86_400_000;
 
 function setStoreBehavior(page: Page, behavior: Partial<PurchaseFake>) {
   return page.evaluate(

@@ -1,6 +1,6 @@
 import { test } from '@playwright/test';
-import { fillField, openMenuItem, tapButton } from '../e2e/support/app';
-import { chooseOption, getShelfCard, touchShelfHandle } from '../e2e/support/shelves';
+import { chooseOption, fillField, openMenuItem, tapButton } from '../e2e/support/app';
+import { getShelfCard, touchShelfHandle } from '../e2e/support/shelves';
 import { captureScreen, openThemedApp } from './support';
 
 const LONGEST_NAME = 'Mysteries Mum Recommended Many Moons Ago';

@@ -44,6 +44,14 @@ export function pressButton(name: string | RegExp) {
   return pressElement('button', name);
 }
 
+/** Both presses arrive before any promise or timer of the first one completes. */
+export async function pressButtonTwice(name: string) {
+  const button = screen.getByRole('button', { name });
+  fireEvent.press(button);
+  fireEvent.press(button);
+  await advanceTimers();
+}
+
 export function fillField(label: string, text: string) {
   fireEvent.changeText(screen.getByLabelText(label), text);
 }
@@ -71,5 +79,10 @@ export async function emitLifecycleState(
   state: 'active' | 'inactive' | 'background',
 ) {
   act(() => services.lifecycle.emitEvent(state));
+  await advanceTimers();
+}
+
+export async function emitUrl(services: FakeServices, url: string) {
+  act(() => services.links.emitEvent(url));
   await advanceTimers();
 }

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
 import type { FakeServices } from '../../dev/fakes/fake-services';
+import { MINUTE_MS } from './durations';
 import type { DeviceOptions } from './library';
-import { advanceTimers, emitLifecycleState, openBook, pressButton, renderApp } from './render-app';
-import { BOOK_ID, MINUTE_MS, READER_DEVICE } from './sessions';
+import { advanceTimers, openBook, pressButton, renderApp } from './render-app';
+import { BOOK_ID, READER_DEVICE } from './sessions';
 
 /** Launches `READER_DEVICE`, with `options` applied, and opens Book Detail. */
 export async function renderBookDetail(options?: DeviceOptions) {
@@ -22,13 +22,4 @@ export async function renderRunningSession(minutes: number, options?: DeviceOpti
   await pressButton('Start session');
   await advanceMinutes(services, minutes);
   return services;
-}
-
-export function lapseSubscription(services: FakeServices) {
-  services.purchases.isEntitled = false;
-  return emitLifecycleState(services, 'active');
-}
-
-export function queryPaywall() {
-  return screen.queryByRole('button', { name: /^Restore/ });
 }

@@ -1,7 +1,7 @@
 import type { ReadingSession } from '@/schemas/session';
+import { MINUTE_MS } from './durations';
 import { createBook, createSession, NOW, type DeviceOptions } from './library';
 
-export const MINUTE_MS = 60_000;
 export const BOOK_ID = 'Moon Harbor';
 
 /** A Plus reader on page 40 of the 300 pages of "Moon Harbor". */

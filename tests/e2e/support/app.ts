@@ -67,3 +67,25 @@ export function advanceClock(page: Page, durationMs: number) {
     durationMs,
   );
 }
+
+/** Taps a button of the open sheet, and waits until that sheet has closed. */
+export async function chooseOption(page: Page, name: string) {
+  const button = await page.getByRole('dialog').getByRole('button', { name }).elementHandle();
+  await button.tap();
+  await button.waitForElementState('hidden');
+}
+
+/** Replaces the records of a stored table with the result of `update`, and restarts the app. */
+export async function updateStoredRecords(page: Page, tableName: string, update) {
+  const records = update(await readStoredRecords(page, tableName));
+  await page.evaluate(
+    async ([key, nextRecords]) => {
+      const { storage } = window.previewServices;
+      const table = JSON.parse((await storage.getMany([key]))[key]);
+      await storage.setMany({ [key]: JSON.stringify({ ...table, records: nextRecords }) });
+    },
+    [tableName, records],
+  );
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Menu' })).toBeVisible();
+}

@@ -1,9 +1,7 @@
 import { DEFAULT_SETTINGS } from '@/logic/default-library';
 import { applyEntitlementResponse, getEntitlementStatus, getTier } from '@/logic/entitlement';
+import { MINUTE_MS, WEEK_MS } from '../../support/durations';
 import { NOW } from '../../support/library';
-
-const MINUTE_MS = 60_000;
-const WEEK_MS = 604_800_000;
 
 function createCachedSettings(entitlementCheckedAt: number | null) {
   return { ...DEFAULT_SETTINGS, entitlementCache: true, entitlementCheckedAt };

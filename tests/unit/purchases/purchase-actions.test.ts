@@ -1,8 +1,7 @@
 import { PRODUCT_IDS } from '@/services/purchases';
 import { checkEntitlement, purchaseProduct, restorePurchases } from '@/state/purchase-actions';
+import { DAY_MS } from '../../support/durations';
 import { createLoadedStore, NOW, readStoredLibrary } from '../../support/library';
-
-const DAY_MS = 86_400_000;
 
 describe('checkEntitlement', () => {
   test('a definite false ends Plus', async () => {

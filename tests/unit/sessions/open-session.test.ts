@@ -9,8 +9,9 @@ import {
   startSession,
   stopSession,
 } from '@/state/session-actions';
+import { MINUTE_MS } from '../../support/durations';
 import { createBook, createLoadedStore, NOW, type DeviceOptions } from '../../support/library';
-import { BOOK_ID, createPausedSession, MINUTE_MS, READER_DEVICE } from '../../support/sessions';
+import { BOOK_ID, createPausedSession, READER_DEVICE } from '../../support/sessions';
 
 async function runSession(durationMs: number, options?: DeviceOptions) {
   const { store, services } = await createLoadedStore({ ...READER_DEVICE, ...options });

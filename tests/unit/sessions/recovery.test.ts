@@ -6,8 +6,9 @@ import {
   updateCheckpoint,
 } from '@/logic/sessions/recovery';
 import { getActiveSeconds } from '@/logic/sessions/timer';
+import { MINUTE_MS } from '../../support/durations';
 import { createBook, createLibrary, NOW } from '../../support/library';
-import { createPausedSession, MINUTE_MS } from '../../support/sessions';
+import { createPausedSession } from '../../support/sessions';
 
 /** Its session has run for the 10 minutes before its checkpoint at `NOW`. */
 const RUNNING_LIBRARY = createLibrary({

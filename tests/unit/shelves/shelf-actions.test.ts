@@ -1,4 +1,5 @@
 import { addShelf, deleteShelf, renameShelf, saveShelfMove } from '@/state/shelf-actions';
+import { DAY_MS } from '../../support/durations';
 import {
   createBooks,
   createLoadedStore,
@@ -11,7 +12,6 @@ import {
 
 const THREE_SHELVES = [...TWO_SHELVES, createShelf({ id: 'shelf-3', name: 'Book club' })];
 const NEW_SHELF = { id: 'new-shelf', name: 'Poetry' };
-const EIGHT_DAYS_MS = 8 * 24 * 60 * 60 * 1000;
 const books = [...createBooks(['A', 'B']), ...createBooks(['C', 'D'], { shelfId: 'shelf-2' })];
 
 describe('addShelf', () => {
@@ -43,7 +43,7 @@ describe('addShelf', () => {
 
   test('rejects when the entitlement cache expired after launch', async () => {
     const { store, services } = await createLoadedStore({ tier: 'plus', shelves: TWO_SHELVES });
-    services.clock.advanceClock(EIGHT_DAYS_MS);
+    services.clock.advanceClock(8 * DAY_MS);
 
     await expect(addShelf(store, NEW_SHELF)).rejects.toMatchObject({ feature: 'shelves' });
   });
