@@ -7,15 +7,9 @@ export function countCodePoints(text: string): number {
   return text.length - (text.match(SURROGATE_PAIR_PATTERN)?.length ?? 0);
 }
 
+/** zod measures a string in code points, as `countCodePoints` does. */
 export function createTextSchema(minLength: 0 | 1, maxLength: number): z.ZodMiniString<string> {
-  return z
-    .string()
-    .check(
-      z.refine(
-        (text) => text.length >= minLength && countCodePoints(text) <= maxLength,
-        `expected ${minLength} to ${maxLength} code points`,
-      ),
-    );
+  return z.string().check(z.minLength(minLength), z.maxLength(maxLength));
 }
 
 export const idSchema = z.string().check(z.minLength(1));

@@ -1,15 +1,15 @@
 import type { Library, TableName } from '@/schemas/library';
 import type { KeyValueStorage } from '@/services/storage';
-import { readTable, type StoredTable } from './read-table';
+import { readTable } from './read-table';
 import { StorageWriteError, TableReadError } from './storage-errors';
 import {
+  CHUNK_SCHEMAS,
   getTableRecords,
   getTableValue,
-  RECORD_SCHEMAS,
   TABLE_NAMES,
   type TableValue,
 } from './table-definitions';
-import { isOverflowKey, serializeTable } from './table-format';
+import { isOverflowKey, serializeTable, type Chunk, type SerializedTable } from './table-format';
 
 export interface ReadResult {
   tables: Partial<Library>;
@@ -23,9 +23,22 @@ export interface LibraryStorage {
   writeTables(tables: Partial<Library>): Promise<void>;
 }
 
-interface TableSnapshot extends StoredTable {
+/** A table as it was last read or written. */
+interface TableSnapshot {
+  value: TableValue;
+  chunks: readonly Chunk[];
+}
+
+interface TableChange extends SerializedTable {
   tableName: TableName;
   value: TableValue;
+}
+
+function getNewRecords(chunks: readonly Chunk[], storedChunks: readonly Chunk[]): unknown[] {
+  const replacedRecords = new Set(storedChunks.filter((chunk) => !chunks.includes(chunk)).flat());
+  return chunks
+    .filter((chunk) => !storedChunks.includes(chunk))
+    .flatMap((chunk) => chunk.filter((record) => !replacedRecords.has(record)));
 }
 
 export function createLibraryStorage(storage: KeyValueStorage): LibraryStorage {
@@ -39,8 +52,8 @@ export function createLibraryStorage(storage: KeyValueStorage): LibraryStorage {
         snapshots.delete(tableName);
         result.errors.push(table);
       } else {
-        const value = getTableValue(tableName, table.records);
-        snapshots.set(tableName, { ...table, tableName, value });
+        const value = getTableValue(tableName, table.flat());
+        snapshots.set(tableName, { value, chunks: table });
         result.tables = { ...result.tables, [tableName]: value };
       }
     }
@@ -48,28 +61,24 @@ export function createLibraryStorage(storage: KeyValueStorage): LibraryStorage {
   }
 
   /** Throws for a new record that the next launch would reject. */
-  function createSnapshot(tableName: TableName, value: TableValue): TableSnapshot {
-    const records = getTableRecords(value);
-    const validatedRecords = new Set(snapshots.get(tableName)?.records);
-    for (const record of records) {
-      if (!validatedRecords.has(record)) RECORD_SCHEMAS[tableName].parse(record);
-    }
-    return { tableName, value, records, entries: serializeTable(tableName, records) };
+  function createChange(tableName: TableName, value: TableValue): TableChange {
+    const storedChunks = snapshots.get(tableName)?.chunks ?? [];
+    const table = serializeTable(tableName, getTableRecords(value), storedChunks);
+    CHUNK_SCHEMAS[tableName].parse(getNewRecords(table.chunks, storedChunks));
+    return { ...table, tableName, value };
   }
 
-  function getChangedEntries({ tableName, entries }: TableSnapshot): [string, string][] {
-    const storedEntries = snapshots.get(tableName)?.entries;
-    return Object.entries(entries).filter(([key, value]) => value !== storedEntries?.[key]);
-  }
-
-  async function writeSnapshots(changes: TableSnapshot[]): Promise<void> {
+  async function writeChanges(changes: TableChange[]): Promise<void> {
     const unusedKeys = (await storage.getAllKeys()).filter((key) =>
-      changes.some(({ tableName, entries }) => isOverflowKey(tableName, key) && !(key in entries)),
+      changes.some(
+        ({ tableName, overflowKeys }) =>
+          isOverflowKey(tableName, key) && !overflowKeys.includes(key),
+      ),
     );
     // setMany cannot remove keys, so the transaction empties the unused ones. A failed removal is
     // then harmless, and the table's next write repeats it.
     const emptiedEntries = unusedKeys.map((key) => [key, '[]']);
-    const entries = [...changes.flatMap(getChangedEntries), ...emptiedEntries];
+    const entries = [...changes.flatMap((change) => change.changedEntries), ...emptiedEntries];
     if (entries.length > 0) await storage.setMany(Object.fromEntries(entries));
     if (unusedKeys.length > 0) await storage.removeMany(unusedKeys).catch(() => undefined);
   }
@@ -78,13 +87,14 @@ export function createLibraryStorage(storage: KeyValueStorage): LibraryStorage {
     const changes = TABLE_NAMES.flatMap((tableName) => {
       const value = tables[tableName];
       const isChanged = value !== undefined && value !== snapshots.get(tableName)?.value;
-      return isChanged ? [createSnapshot(tableName, value)] : [];
+      return isChanged ? [createChange(tableName, value)] : [];
     });
     if (changes.length === 0) return;
 
     try {
-      await writeSnapshots(changes);
-      for (const change of changes) snapshots.set(change.tableName, change);
+      await writeChanges(changes);
+      for (const { tableName, value, chunks } of changes)
+        snapshots.set(tableName, { value, chunks });
     } catch (error) {
       // The transaction may have been applied before the failure, so the next write repeats these tables.
       for (const change of changes) snapshots.delete(change.tableName);

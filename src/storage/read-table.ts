@@ -1,15 +1,14 @@
-import * as z from 'zod/mini';
 import type { TableName } from '@/schemas/library';
 import type { KeyValueStorage } from '@/services/storage';
 import { TableReadError } from './storage-errors';
-import { RECORD_SCHEMAS } from './table-definitions';
-import { FORMAT_VERSION, getOverflowKey, tableHeadSchema, versionSchema } from './table-format';
-
-export interface StoredTable {
-  records: readonly unknown[];
-  /** The table's keys with their serialised values. */
-  entries: Record<string, string>;
-}
+import { CHUNK_SCHEMAS } from './table-definitions';
+import {
+  FORMAT_VERSION,
+  getOverflowKey,
+  tableHeadSchema,
+  versionSchema,
+  type Chunk,
+} from './table-format';
 
 async function readValue(
   storage: KeyValueStorage,
@@ -23,12 +22,9 @@ async function readValue(
   }
 }
 
-async function readAndValidate(
-  storage: KeyValueStorage,
-  tableName: TableName,
-): Promise<StoredTable> {
+async function readAndValidate(storage: KeyValueStorage, tableName: TableName): Promise<Chunk[]> {
   const headValue = await readValue(storage, tableName, tableName);
-  if (headValue === null) return { records: [], entries: {} };
+  if (headValue === null) return [];
 
   const headJson: unknown = JSON.parse(headValue);
   if (versionSchema.parse(headJson).version > FORMAT_VERSION) {
@@ -36,25 +32,23 @@ async function readAndValidate(
   }
 
   const head = tableHeadSchema.parse(headJson);
-  const chunkSchema = z.array(RECORD_SCHEMAS[tableName]);
-  const entries: Record<string, string> = { [tableName]: headValue };
-  let records = chunkSchema.parse(head.records);
+  const chunkSchema = CHUNK_SCHEMAS[tableName];
+  const chunks = [chunkSchema.parse(head.records)];
   // One read per key lets the JavaScript thread handle input between chunks.
   for (let overflowNumber = 1; overflowNumber <= head.overflowKeyCount; overflowNumber++) {
     const key = getOverflowKey(tableName, overflowNumber);
     const value = await readValue(storage, tableName, key);
     if (value === null) throw new Error(`overflow key "${key}" is missing`);
-    entries[key] = value;
-    records = records.concat(chunkSchema.parse(JSON.parse(value)));
+    chunks.push(chunkSchema.parse(JSON.parse(value)));
   }
-  return { records, entries };
+  return chunks;
 }
 
-/** A table that is not stored is empty. Every other failure is returned as an error. */
+/** A table that is not stored has no chunks. Every other failure is returned as an error. */
 export async function readTable(
   storage: KeyValueStorage,
   tableName: TableName,
-): Promise<StoredTable | TableReadError> {
+): Promise<Chunk[] | TableReadError> {
   try {
     return await readAndValidate(storage, tableName);
   } catch (error) {

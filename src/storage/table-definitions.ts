@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as z from 'zod/mini';
 import { EMPTY_TABLES } from '@/logic/default-library';
 import { bookSchema } from '@/schemas/book';
 import type { Library, TableName } from '@/schemas/library';
@@ -9,16 +9,23 @@ import { shelfSchema } from '@/schemas/shelf';
 
 export type TableValue = Library[TableName];
 
-export const RECORD_SCHEMAS: Record<TableName, z.ZodMiniType> = {
-  books: bookSchema,
-  shelves: shelfSchema,
-  sessions: sessionSchema,
-  quotes: quoteSchema,
-  settings: settingsSchema,
-  checkpoint: checkpointSchema,
+type ChunkSchema = z.ZodMiniType<unknown[]>;
+
+/** Compiling makes validation several times faster without a JIT. If it fails, zod interprets. */
+function compileChunkSchema(recordSchema: z.ZodMiniType): ChunkSchema {
+  return z.compile(z.array(recordSchema));
+}
+
+export const CHUNK_SCHEMAS: Record<TableName, ChunkSchema> = {
+  books: compileChunkSchema(bookSchema),
+  shelves: compileChunkSchema(shelfSchema),
+  sessions: compileChunkSchema(sessionSchema),
+  quotes: compileChunkSchema(quoteSchema),
+  settings: compileChunkSchema(settingsSchema),
+  checkpoint: compileChunkSchema(checkpointSchema),
 };
 
-export const TABLE_NAMES = Object.keys(RECORD_SCHEMAS) as TableName[];
+export const TABLE_NAMES = Object.keys(CHUNK_SCHEMAS) as TableName[];
 
 /** Every table is stored as a list; `settings` and `checkpoint` have at most one record. */
 export function getTableRecords(value: TableValue): readonly unknown[] {

@@ -28,37 +28,74 @@ export function isOverflowKey(tableName: TableName, key: string): boolean {
   return key.startsWith(`${tableName}.`);
 }
 
-/** Splits `records` into one or more JSON arrays of at most `MAX_RECORD_BYTES_PER_KEY` bytes. */
-function serializeChunks(records: readonly unknown[]): string[] {
-  const encoder = new TextEncoder();
-  let batches: string[] = [];
-  let byteCount = 0;
-  const chunks = [batches];
-  for (let start = 0; start < records.length; start += BATCH_SIZE) {
-    const batch = JSON.stringify(records.slice(start, start + BATCH_SIZE)).slice(1, -1);
-    const batchByteCount = encoder.encode(batch).length + ','.length;
-    if (byteCount + batchByteCount > MAX_RECORD_BYTES_PER_KEY) {
-      batches = [];
-      byteCount = 0;
-      chunks.push(batches);
-    }
-    batches.push(batch);
-    byteCount += batchByteCount;
-  }
-  return chunks.map((chunk) => `[${chunk.join(',')}]`);
+/** The records of one key. */
+export type Chunk = readonly unknown[];
+
+interface SerializedChunk {
+  chunk: Chunk;
+  /** Null when the key already holds `chunk`. */
+  json: string | null;
 }
 
-/** Returns the keys and values that store `records` as table `tableName`. */
+/** Serialises as many of the leading `records` as fit in `MAX_RECORD_BYTES_PER_KEY` bytes. */
+function serializeChunk(records: readonly unknown[]): SerializedChunk {
+  const encoder = new TextEncoder();
+  const batches: string[] = [];
+  let byteCount = 0;
+  for (let start = 0; start < records.length; start += BATCH_SIZE) {
+    const batch = JSON.stringify(records.slice(start, start + BATCH_SIZE)).slice(1, -1);
+    byteCount += encoder.encode(batch).length + ','.length;
+    if (byteCount > MAX_RECORD_BYTES_PER_KEY && batches.length > 0) break;
+    batches.push(batch);
+  }
+  return { chunk: records.slice(0, batches.length * BATCH_SIZE), json: `[${batches.join(',')}]` };
+}
+
+/** Splits `records` into one or more chunks, and serialises those that differ from `storedChunks`. */
+function serializeChangedChunks(
+  records: readonly unknown[],
+  storedChunks: readonly Chunk[],
+): [SerializedChunk, ...SerializedChunk[]] {
+  const [storedChunk, ...laterChunks] = storedChunks;
+  // Appended records fill the last key before they start another.
+  const isUnchanged =
+    storedChunk !== undefined &&
+    (laterChunks.length > 0 || storedChunk.length === records.length) &&
+    storedChunk.every((record, index) => record === records[index]);
+  const first = isUnchanged ? { chunk: storedChunk, json: null } : serializeChunk(records);
+  const laterRecords = records.slice(first.chunk.length);
+  return laterRecords.length === 0
+    ? [first]
+    : [first, ...serializeChangedChunks(laterRecords, laterChunks)];
+}
+
+export interface SerializedTable {
+  /** The records of the main key and of each overflow key. An unchanged chunk keeps its identity. */
+  chunks: Chunk[];
+  overflowKeys: string[];
+  changedEntries: [key: string, value: string][];
+}
+
+/** Returns what to write so that table `tableName`, which holds `storedChunks`, holds `records`. */
 export function serializeTable(
   tableName: TableName,
   records: readonly unknown[],
-): Record<string, string> {
-  const [firstChunk, ...overflowChunks] = serializeChunks(records);
-  return Object.fromEntries([
-    [
+  storedChunks: readonly Chunk[],
+): SerializedTable {
+  const [head, ...overflows] = serializeChangedChunks(records, storedChunks);
+  const table: SerializedTable = { chunks: [head.chunk], overflowKeys: [], changedEntries: [] };
+  if (head.json !== null || overflows.length !== storedChunks.length - 1) {
+    const json = head.json ?? JSON.stringify(head.chunk);
+    table.changedEntries.push([
       tableName,
-      `{"version":${FORMAT_VERSION},"overflowKeyCount":${overflowChunks.length},"records":${firstChunk}}`,
-    ],
-    ...overflowChunks.map((chunk, index) => [getOverflowKey(tableName, index + 1), chunk]),
-  ]);
+      `{"version":${FORMAT_VERSION},"overflowKeyCount":${overflows.length},"records":${json}}`,
+    ]);
+  }
+  overflows.forEach(({ chunk, json }, index) => {
+    const key = getOverflowKey(tableName, index + 1);
+    table.chunks.push(chunk);
+    table.overflowKeys.push(key);
+    if (json !== null) table.changedEntries.push([key, json]);
+  });
+  return table;
 }

@@ -71,6 +71,19 @@ test('an invalid record is never written', async () => {
 });
 
 test.each([
+  [200, 'fulfilled'],
+  [201, 'rejected'],
+])('the write of a title of %i emoji is %s', async (emojiCount, expectedStatus) => {
+  const { store } = await createLoadedStore({});
+
+  const [result] = await Promise.allSettled([
+    addBook(store, createBook({ title: '📚'.repeat(emojiCount) })),
+  ]);
+
+  expect(result.status).toBe(expectedStatus);
+});
+
+test.each([
   [300, ['quotes']],
   [700, ['quotes', 'quotes.1', 'quotes.2']],
 ])('%i long quotes are stored in %j', async (quoteCount, expectedKeys) => {
@@ -99,6 +112,42 @@ test('appending to a large table rewrites only its last key', async () => {
   }));
 
   expect(services.storage.writtenKeys.at(-1)).toEqual(['quotes.2']);
+});
+
+test('editing one record of a large table rewrites only its key', async () => {
+  const { services, store } = await createLoadedStore({ books, quotes: createLongQuotes(700) });
+
+  await store.commit((library) => ({
+    ...library,
+    quotes: library.quotes.with(400, { ...library.quotes[400], page: 7 }),
+  }));
+
+  expect(services.storage.writtenKeys).toEqual([['quotes.1']]);
+});
+
+test('any sequence of edits to a large table is read back as it was published', async () => {
+  const spliceArbitrary = fc.record({
+    start: fc.constantFrom(0, 1, 299, 300, 600, Infinity),
+    deleteCount: fc.constantFrom(0, 1, 300, Infinity),
+    insertCount: fc.constantFrom(0, 1, 300),
+  });
+  const property = fc.asyncProperty(
+    fc.array(spliceArbitrary, { maxLength: 4 }),
+    async (splices) => {
+      const { services, store } = await createLoadedStore({ books, quotes: createLongQuotes(600) });
+
+      for (const { start, deleteCount, insertCount } of splices) {
+        await store.commit((library) => ({
+          ...library,
+          quotes: library.quotes.toSpliced(start, deleteCount, ...createLongQuotes(insertCount)),
+        }));
+      }
+
+      expect(await readStoredLibrary(services)).toEqual(store.getState().library);
+    },
+  );
+
+  await fc.assert(property, { seed: 20270108, numRuns: 60 });
 });
 
 test('a table that shrinks loses its overflow keys', async () => {
