@@ -76,15 +76,20 @@ export async function chooseOption(page: Page, name: string) {
 }
 
 /** Replaces the records of a stored table with the result of `update`, and restarts the app. */
-export async function updateStoredRecords(page: Page, tableName: string, update) {
+export async function updateStoredRecords<Item>(
+  page: Page,
+  tableName: string,
+  update: (records: Item[]) => Item[],
+) {
   const records = update(await readStoredRecords(page, tableName));
   await page.evaluate(
     async ([key, nextRecords]) => {
+      if (!window.previewServices) throw new Error('window.previewServices is undefined');
       const { storage } = window.previewServices;
-      const table = JSON.parse((await storage.getMany([key]))[key]);
+      const table = JSON.parse((await storage.getMany([key]))[key] ?? '{}');
       await storage.setMany({ [key]: JSON.stringify({ ...table, records: nextRecords }) });
     },
-    [tableName, records],
+    [tableName, records] as const,
   );
   await page.reload();
   await expect(page.getByRole('button', { name: 'Menu' })).toBeVisible();
