@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createBook, readStoredLibrary } from '../support/library';
-import { lapseSubscription } from '../support/purchases';
+import { lapseSubscription, queryPaywall } from '../support/purchases';
 import { getQuoteField, photographPage, renderBookWithCamera } from '../support/quote-capture';
 import {
   fillField,
@@ -187,15 +187,21 @@ describe('without Plus', () => {
 
     await pressButton('Capture quote');
 
-    expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+    expect(queryPaywall()).toBeOnTheScreen();
   });
 
-  test('Save after a lapse opens the Paywall, and closing it returns to the text', async () => {
-    const services = await renderTypedQuote();
-    await lapseSubscription(services);
+  test('Save after a lapse opens the Paywall', async () => {
+    await lapseSubscription(await renderTypedQuote());
 
     await pressButton(SAVE_LABEL);
-    expect(screen.getByRole('button', { name: /^Restore/ })).toBeOnTheScreen();
+
+    expect(queryPaywall()).toBeOnTheScreen();
+  });
+
+  test('closing the Paywall after a lapse returns to the text', async () => {
+    await lapseSubscription(await renderTypedQuote());
+    await pressButton(SAVE_LABEL);
+
     await pressButton('Close');
 
     expect(getQuoteField()).toHaveDisplayValue('Typed words');

@@ -33,12 +33,19 @@ test('Book Detail mounts three of 500 sessions', async () => {
   expect(screen.getAllByLabelText(ROW_LABEL)).toHaveLength(3);
 });
 
-test('the full history totals 500 sessions without mounting them all', async () => {
+test('the full history totals 500 sessions', async () => {
   await renderBookDetail({ sessions: LONG_HISTORY });
 
   await pressButton('See all 500 sessions');
 
   expect(screen.getByText('500 sessions · 350 h · 15,000 pages')).toBeOnTheScreen();
+});
+
+test('the full history mounts fewer than 50 of 500 sessions', async () => {
+  await renderBookDetail({ sessions: LONG_HISTORY });
+
+  await pressButton('See all 500 sessions');
+
   expect(screen.getAllByLabelText(ROW_LABEL).length).toBeLessThan(50);
 });
 
@@ -124,7 +131,10 @@ describe('Add past session', () => {
 
     await pressButton('Save');
 
-    expect(screen.getAllByRole('alert')).toHaveLength(2);
+    expect(screen.getAllByRole('alert').map((alert) => alert.props.children)).toEqual([
+      'Enter the minutes as a whole number from 1 to 1,440.',
+      'Enter the page as a whole number.',
+    ]);
   });
 
   test('asks before a changed form is dismissed', async () => {

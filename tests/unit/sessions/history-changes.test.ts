@@ -172,7 +172,7 @@ describe('after a lapse', () => {
     await expect(addPastSession(store, NEW_DETAILS)).rejects.toMatchObject({ feature: 'sessions' });
   });
 
-  test('editSession works', async () => {
+  test('editSession stores the changed minutes', async () => {
     const { store } = await createLoadedStore(createLog());
 
     await editSession(store, { ...LATEST_DETAILS, minutes: 20 });
@@ -180,7 +180,7 @@ describe('after a lapse', () => {
     expect(store.getState().library.sessions[1].activeSeconds).toBe(1200);
   });
 
-  test('deleteSession works', async () => {
+  test('deleteSession removes the session', async () => {
     const { store } = await createLoadedStore(createLog());
 
     await deleteSession(store, LATEST.id);

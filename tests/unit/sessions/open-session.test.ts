@@ -233,14 +233,22 @@ describe('pages read', () => {
     expect(computeReadingStats(sessions, '2027-01-08').allTime.pages).toBe(30);
   });
 
-  test('double for a book finished twice, which is one finished book', async () => {
+  test('double for a book finished twice', async () => {
     const { store } = await createLoadedStore({ tier: 'plus', books: [createBook()] });
 
     await readToPage(store, 300);
     await readToPage(store, 300);
 
-    const { sessions, books } = store.getState().library;
+    const { sessions } = store.getState().library;
     expect(computeReadingStats(sessions, '2027-01-08').allTime.pages).toBe(600);
-    expect(getFinishedBooks(books)).toHaveLength(1);
+  });
+
+  test('twice to the last page count as one finished book', async () => {
+    const { store } = await createLoadedStore({ tier: 'plus', books: [createBook()] });
+
+    await readToPage(store, 300);
+    await readToPage(store, 300);
+
+    expect(getFinishedBooks(store.getState().library.books)).toHaveLength(1);
   });
 });

@@ -20,10 +20,15 @@ const RUNNING_LIBRARY = createLibrary({
 });
 const PAUSED_LIBRARY = createLibrary({ books: [createBook()], sessions: [createPausedSession()] });
 
-test('updateCheckpoint records the time and leaves the sessions table', () => {
+test('updateCheckpoint records the time', () => {
   const library = updateCheckpoint(RUNNING_LIBRARY, NOW + 15_000);
 
   expect(library.checkpoint).toEqual({ sessionId: 'open', checkpointAt: NOW + 15_000 });
+});
+
+test('updateCheckpoint keeps the identity of the sessions table', () => {
+  const library = updateCheckpoint(RUNNING_LIBRARY, NOW + 15_000);
+
   expect(library.sessions).toBe(RUNNING_LIBRARY.sessions);
 });
 

@@ -119,15 +119,16 @@ describe('deleteShelf', () => {
     expect(services.storage.writtenKeys).toEqual([['shelves']]);
   });
 
-  test.each([null, 'shelf-2', 'unknown-shelf'])(
-    'rejects destinationId %p for a shelf with books',
-    async (destinationId) => {
-      const { store } = await createStore();
+  test.each([
+    [null, 'destinationId must be another shelf'],
+    ['shelf-2', 'destinationId must be another shelf'],
+    ['unknown-shelf', 'no record has id "unknown-shelf"'],
+  ])('rejects destinationId %p for a shelf with books', async (destinationId, expectedMessage) => {
+    const { store } = await createStore();
 
-      await expect(deleteShelf(store, 'shelf-2', destinationId)).rejects.toThrow();
-      expect(getShelfTitles(store.getState().library, 'shelf-2')).toEqual(['C', 'D']);
-    },
-  );
+    await expect(deleteShelf(store, 'shelf-2', destinationId)).rejects.toThrow(expectedMessage);
+    expect(getShelfTitles(store.getState().library, 'shelf-2')).toEqual(['C', 'D']);
+  });
 
   test('rejects the last shelf', async () => {
     const { store } = await createLoadedStore({ tier: 'plus' });
