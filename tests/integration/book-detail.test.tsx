@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createBook, createBooks, readStoredLibrary } from '../support/library';
 import { fillField, openBook, pressButton, renderApp } from '../support/render-app';
 
@@ -42,6 +43,15 @@ test('a page past the end is refused with the page count', async () => {
   await savePage('301');
 
   expect(screen.getByRole('alert')).toHaveTextContent('This book has 300 pages.');
+});
+
+test('a field error is announced to screen readers', async () => {
+  await openDetail();
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibility').mockClear();
+
+  await savePage('301');
+
+  expect(announce.mock.calls).toEqual([['This book has 300 pages.']]);
 });
 
 test('"I finished the book" shows the date', async () => {

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { DEFAULT_SETTINGS } from '@/logic/default-library';
 import { WEEK_MS } from '../support/durations';
 import { createBooks, createDevice, TWO_SHELVES } from '../support/library';
-import { lapseSubscription } from '../support/purchases';
+import { lapseSubscription, queryPaywall } from '../support/purchases';
 import {
   advanceTimers,
   emitLifecycleState,
@@ -88,6 +88,15 @@ describe('the cache', () => {
     await openMenuItem('Upgrade');
 
     expect(screen.queryByRole('status')).toBeNull();
+  });
+
+  test('a cache that expires while the app is open locks Stats', async () => {
+    const { clock } = await launchCachedPlus({ isOffline: true }, WEEK_MS);
+    clock.advanceClock(1000);
+
+    await openMenuItem('Stats');
+
+    expect(queryPaywall()).toBeOnTheScreen();
   });
 
   test('online, an expired cache is renewed without a toast', async () => {

@@ -1,9 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { createDevice } from '../support/library';
 import { getQuoteField, photographPage, renderBookWithCamera } from '../support/quote-capture';
 import {
   advanceTimers,
   emitLifecycleState,
   fillField,
+  launchApp,
   pressButton,
   pressButtonTwice,
   pressElement,
@@ -219,4 +221,13 @@ describe('recognition', () => {
 
     expect(getQuoteField()).toHaveDisplayValue('Typed words');
   });
+});
+
+test('a launch deletes a photo that remained after a kill', async () => {
+  const services = await createDevice();
+  services.temporaryFiles.addFile('file:///photo.jpg');
+
+  await launchApp(services);
+
+  expect(services.temporaryFiles.uris).toEqual([]);
 });

@@ -43,6 +43,19 @@ test('a confirmed reset opens the rest of the library', async () => {
   expect(getSpine('Moon Harbor')).toBeOnTheScreen();
 });
 
+test('a confirmed reset keeps a table that has become readable', async () => {
+  const services = await createDevice({ books: [createBook()] });
+  const readableEntries = await services.storage.getMany(['books']);
+  await services.storage.setMany({ books: 'damaged' });
+  await launchApp(services);
+  await pressButton('Reset books');
+  await services.storage.setMany(readableEntries);
+
+  await pressButton('Yes, reset books');
+
+  expect(getSpine('Moon Harbor')).toBeOnTheScreen();
+});
+
 test('"Try again" recovers from an error thrown in a component', async () => {
   jest.spyOn(console, 'error').mockImplementation();
   const services = await createDevice({ books: [createBook()] });
