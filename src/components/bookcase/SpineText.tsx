@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { PixelRatio, Platform, StyleSheet, Text, type TextStyle } from 'react-native';
+import { applyOpacity } from '@/logic/color';
 import type { Binding } from '@/logic/spine/bindings';
 import { getSpineWidth, SPINE_HEIGHTS } from '@/logic/spine/dimensions';
 import { AUTHOR_FONT, fitLettering, LINE_PITCH } from '@/logic/spine/lettering';
@@ -60,14 +61,14 @@ export function SpineText({
       font: binding.font,
       fontSize: title.fontSize,
       pitch: title.fontSize * LINE_PITCH,
-      opacity: 1,
+      lineColor: color,
     })),
     ...(author?.lines.map((text) => ({
       text,
       font: AUTHOR_FONT,
       fontSize: author.fontSize,
       pitch: author.fontSize * AUTHOR_PITCH,
-      opacity: AUTHOR_OPACITY,
+      lineColor: applyOpacity(color, AUTHOR_OPACITY),
     })) ?? []),
   ];
   const sumPitches = (lineCount: number): number =>
@@ -75,12 +76,11 @@ export function SpineText({
   // Text that reads from top to bottom has its first line on the right.
   const rightEdge = (width + sumPitches(lines.length)) / 2;
 
-  return lines.map(({ text, font, fontSize, pitch, opacity }, index) => {
+  return lines.map(({ text, font, fontSize, pitch, lineColor }, index) => {
     const centerX = rightEdge - sumPitches(index) - pitch / 2;
     const lineHeight = fontSize * LINE_BOX_HEIGHT;
     const style: TextStyle = {
-      color,
-      opacity,
+      color: lineColor,
       fontFamily: FONTS[font],
       fontSize: scaleFontSize(fontSize, scale),
       lineHeight: lineHeight * scale,
