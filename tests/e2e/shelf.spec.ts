@@ -123,5 +123,6 @@ test('the middle of 5,000 books mounts fewer than 250 spines', async ({ page }) 
   await page.getByTestId('bookcase').evaluate((element) => (element.scrollTop = 30_000));
 
   await expect(page.getByLabel(', 1 of 5,000 on ')).toHaveCount(0);
+  await expect.poll(() => getSpines(page).count()).toBeGreaterThan(90);
   expect(await getSpines(page).count()).toBeLessThan(250);
 });

@@ -12,6 +12,11 @@ import {
 } from '@/logic/layout/bookcase-layout';
 import { createDragArea } from '@/logic/layout/drag-area';
 import { getRowWidth, ROW_HEIGHT } from '@/logic/layout/row-layout';
+import {
+  getViewportRange,
+  PLACEHOLDER_OVERSCAN,
+  SPINE_OVERSCAN,
+} from '@/logic/layout/vertical-range';
 import type { Shelf } from '@/schemas/shelf';
 import { useShelfContents } from '@/state/library-hooks';
 import { useDragValues } from './drag/drag-values';
@@ -24,9 +29,6 @@ import { MountedRows } from './MountedRows';
 import { ScrollEdge } from './ScrollEdge';
 import { getHeaderHeight, ShelfHeader } from './ShelfHeader';
 import { useReveal } from './use-reveal';
-
-/** Rows are mounted at least this far above and below the viewport. */
-const OVERSCAN = ROW_HEIGHT;
 
 export interface BookcaseHandle {
   getShelfInView(): Shelf | undefined;
@@ -55,8 +57,7 @@ export function Bookcase({
   const [viewportHeight, setViewportHeight] = useState(window.height);
   const contents = useShelfContents();
   const scroll = useTrackedScroll(ROW_HEIGHT);
-  const { scrollViewRef, scrollHandler, scrollOffset } = scroll;
-  const coarseOffset = scroll.firstVisibleIndex * ROW_HEIGHT;
+  const { scrollViewRef, scrollHandler, scrollOffset, firstVisibleIndex } = scroll;
   const rowWidth = getRowWidth(width);
   const headerHeight = getHeaderHeight(window.fontScale);
 
@@ -65,20 +66,19 @@ export function Bookcase({
     [contents, rowWidth, headerHeight],
   );
   const contentHeight = layout.height + bottomPadding;
-  const mountedShelves = useMemo(
-    () =>
-      sliceLayout(
-        layout,
-        coarseOffset - OVERSCAN,
-        coarseOffset + ROW_HEIGHT + viewportHeight + OVERSCAN,
-      ),
-    [layout, coarseOffset, viewportHeight],
+  const mountedShelves = sliceLayout(
+    layout,
+    getViewportRange(firstVisibleIndex, viewportHeight, PLACEHOLDER_OVERSCAN),
   );
-  const mountedArea = useMemo(
-    () => createDragArea(mountedShelves, rowWidth),
-    [mountedShelves, rowWidth],
+  const spineRange = useMemo(
+    () => getViewportRange(firstVisibleIndex, viewportHeight, SPINE_OVERSCAN),
+    [firstVisibleIndex, viewportHeight],
   );
-  const area = useDerivedValue(() => mountedArea);
+  const dragArea = useMemo(
+    () => createDragArea(sliceLayout(layout, spineRange), rowWidth),
+    [layout, spineRange, rowWidth],
+  );
+  const area = useDerivedValue(() => dragArea);
 
   const values = useDragValues();
   const lifecycle = useDragLifecycle(values, rowWidth);
@@ -112,6 +112,7 @@ export function Bookcase({
           <View collapsable={false} style={{ height: contentHeight }}>
             <MountedRows
               shelves={mountedShelves}
+              spineRange={spineRange}
               shelfCount={contents.length}
               shelfWidth={width}
               area={area}

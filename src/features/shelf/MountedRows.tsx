@@ -5,13 +5,18 @@ import type { BookMove } from '@/logic/book-moves';
 import type { ShelfLayout } from '@/logic/layout/bookcase-layout';
 import type { DragArea } from '@/logic/layout/drag-area';
 import { ROW_HEIGHT } from '@/logic/layout/row-layout';
+import { isRowInRange, type VerticalRange } from '@/logic/layout/vertical-range';
 import type { RevealRequest } from '@/state/interface-store';
 import type { DragValues } from './drag/drag-values';
 import { FadingOrnament } from './FadingOrnament';
+import { PlaceholderRow } from './PlaceholderRow';
 import { ShelvedSpine } from './ShelvedSpine';
+import { useGrowingRange } from './use-growing-range';
 
 interface MountedRowsProps {
   shelves: readonly ShelfLayout[];
+  /** Rows outside this range are placeholders. Those that enter it get their spines one by one. */
+  spineRange: VerticalRange;
   /** The number of shelves in the library, mounted or not. */
   shelfCount: number;
   shelfWidth: number;
@@ -26,6 +31,7 @@ interface MountedRowsProps {
 /** Boards, ornament and spines. All spines are siblings, so one that changes row is not remounted. */
 export function MountedRows({
   shelves,
+  spineRange,
   shelfCount,
   shelfWidth,
   area,
@@ -38,7 +44,11 @@ export function MountedRows({
   const rows = shelves.flatMap((shelfLayout) =>
     shelfLayout.rows.map((row) => ({ ...row, shelfLayout })),
   );
-  const ornamentRow = rows.find(
+  const drawnRange = useGrowingRange(spineRange);
+  const spineRows = rows.filter(({ top }) => isRowInRange(top, drawnRange));
+  const placeholderRows = rows.filter((row) => !spineRows.includes(row));
+  const enteringBookId = reveal?.effect === 'enter' ? reveal.bookId : undefined;
+  const ornamentRow = spineRows.find(
     ({ top, shelfLayout }) =>
       shelfLayout.shelf.order === 0 && top + ROW_HEIGHT === shelfLayout.bottom,
   );
@@ -56,7 +66,15 @@ export function MountedRows({
           values={values}
         />
       )}
-      {rows.flatMap(({ items, top, shelfLayout }) =>
+      {placeholderRows.map(({ items, top }) => (
+        <PlaceholderRow
+          key={top}
+          items={items}
+          top={top}
+          hiddenBookId={liftedBookId ?? enteringBookId}
+        />
+      ))}
+      {spineRows.flatMap(({ items, top, shelfLayout }) =>
         items.map(({ item: book, x }) => (
           <ShelvedSpine
             key={book.id}

@@ -2,6 +2,7 @@ import type { ShelfContents } from '@/logic/book-order';
 import type { Book } from '@/schemas/book';
 import type { Shelf } from '@/schemas/shelf';
 import { ROW_HEIGHT, wrapBooks, type Row } from './row-layout';
+import { isRowInRange, type VerticalRange } from './vertical-range';
 
 export interface RowLayout extends Row<Book> {
   top: number;
@@ -40,13 +41,13 @@ export function computeBookcaseLayout(
   return { shelves, height };
 }
 
-/** Returns the shelves, with only those rows, that intersect the range from `top` to `bottom`. */
-export function sliceLayout(layout: BookcaseLayout, top: number, bottom: number): ShelfLayout[] {
+/** Returns the shelves, with only those rows, that intersect `range`. */
+export function sliceLayout(layout: BookcaseLayout, range: VerticalRange): ShelfLayout[] {
   return layout.shelves
-    .filter((shelf) => shelf.bottom > top && shelf.top < bottom)
+    .filter((shelf) => shelf.bottom > range.top && shelf.top < range.bottom)
     .map((shelf) => ({
       ...shelf,
-      rows: shelf.rows.filter((row) => row.top + ROW_HEIGHT > top && row.top < bottom),
+      rows: shelf.rows.filter((row) => isRowInRange(row.top, range)),
     }));
 }
 

@@ -25,8 +25,8 @@ export interface DragShelf {
 }
 
 /**
- * The mounted rows as plain numbers, copied to the UI thread. A drag reads nothing else, so its
- * cost does not depend on the size of the library.
+ * The rows near the viewport as plain numbers, copied to the UI thread. A drag reads nothing else,
+ * so its cost does not depend on the size of the library.
  */
 export interface DragArea {
   rowWidth: number;

@@ -15,7 +15,7 @@ import {
 function createArea(shelfBooks, { top = 0, bottom = Infinity } = {}) {
   const { shelves, books } = createLibrary({ shelves: TWO_SHELVES, books: shelfBooks });
   const layout = computeBookcaseLayout(groupBooksByShelf(shelves, books), 100, 0);
-  return createDragArea(sliceLayout(layout, top, bottom), 100);
+  return createDragArea(sliceLayout(layout, { top, bottom }), 100);
 }
 
 function findTarget(area, lifted, point) {

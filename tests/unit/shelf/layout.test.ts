@@ -67,9 +67,9 @@ test('computeBookcaseLayout stacks rows under headers and gives an empty shelf o
 });
 
 test('sliceLayout keeps only the rows that intersect the range', () => {
-  expect(sliceLayout(layout, 230, 427).map(({ rows }) => rows.map((row) => row.top))).toEqual([
-    [230, 426],
-  ]);
+  expect(
+    sliceLayout(layout, { top: 230, bottom: 427 }).map(({ rows }) => rows.map((row) => row.top)),
+  ).toEqual([[230, 426]]);
 });
 
 test.each([
