@@ -51,6 +51,10 @@ function serializeChunk(records: readonly unknown[]): SerializedChunk {
   return { chunk: records.slice(0, batches.length * BATCH_SIZE), json: `[${batches.join(',')}]` };
 }
 
+function hasSameJson(first: unknown, second: unknown): boolean {
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
+}
+
 /** Splits `records` into one or more chunks, and serialises those that differ from `storedChunks`. */
 function serializeChangedChunks(
   records: readonly unknown[],
@@ -61,7 +65,7 @@ function serializeChangedChunks(
   const isUnchanged =
     storedChunk !== undefined &&
     (laterChunks.length > 0 || storedChunk.length === records.length) &&
-    storedChunk.every((record, index) => record === records[index]);
+    storedChunk.every((record, index) => hasSameJson(record, records[index]));
   const first = isUnchanged ? { chunk: storedChunk, json: null } : serializeChunk(records);
   const laterRecords = records.slice(first.chunk.length);
   return laterRecords.length === 0

@@ -42,6 +42,14 @@ test('a change to several tables is one setMany', async () => {
   expect(services.storage.writtenKeys).toEqual([['books', 'sessions']]);
 });
 
+test('a table that is replaced by an equal one is not written', async () => {
+  const { services, store } = await createLoadedStore({ books });
+
+  await store.commit((library) => ({ ...library, settings: { ...library.settings } }));
+
+  expect(services.storage.writtenKeys).toEqual([]);
+});
+
 test('concurrent commits are applied in order', async () => {
   const { services, store } = await createLoadedStore({});
 
