@@ -23,15 +23,24 @@ function getRgbDistance(firstColor: string, secondColor: string): number {
   return Math.hypot(first[0] - second[0], first[1] - second[1], first[2] - second[2]);
 }
 
+const SWATCH_COLORS: readonly string[] = SPINE_PALETTE.map(({ color }) => color);
+
+/** An import asks about the same few neighbours thousands of times. */
+const contrastingColorCache = new Map<string, readonly string[]>();
+
+function getContrastingColors(neighborColor: string): readonly string[] {
+  const colors =
+    contrastingColorCache.get(neighborColor) ??
+    SWATCH_COLORS.filter((color) => getRgbDistance(color, neighborColor) >= MIN_NEIGHBOR_DISTANCE);
+  contrastingColorCache.set(neighborColor, colors);
+  return colors;
+}
+
 /** Selects a swatch that is not among the last of `previousColors` and contrasts with the very last. */
 export function suggestSpineColor(previousColors: readonly string[], seed: string): string {
   const recentColors = previousColors.slice(-RECENT_COLOR_COUNT);
   const neighborColor = recentColors.at(-1);
-  const candidates = SPINE_PALETTE.filter(
-    ({ color }) =>
-      !recentColors.includes(color) &&
-      (neighborColor === undefined ||
-        getRgbDistance(color, neighborColor) >= MIN_NEIGHBOR_DISTANCE),
-  );
-  return selectBySeed(candidates, seed).color;
+  const colors = neighborColor === undefined ? SWATCH_COLORS : getContrastingColors(neighborColor);
+  const candidates = colors.filter((color) => !recentColors.includes(color));
+  return selectBySeed(candidates, seed);
 }
