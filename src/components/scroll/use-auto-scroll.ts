@@ -1,5 +1,11 @@
-import { useEffect } from 'react';
-import { clamp, scrollTo, useFrameCallback, type DerivedValue } from 'react-native-reanimated';
+import {
+  clamp,
+  scrollTo,
+  useAnimatedReaction,
+  useFrameCallback,
+  type DerivedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import type { TrackedScroll } from './use-tracked-scroll';
 
 /** Limits the jump after a dropped frame. */
@@ -17,7 +23,7 @@ export function useAutoScroll(
   { scrollViewRef, scrollOffset }: TrackedScroll,
   { isDragging, speed, maxOffset }: AutoScrollOptions,
 ): void {
-  const frameCallback = useFrameCallback(({ timeSincePreviousFrame }) => {
+  const { setActive } = useFrameCallback(({ timeSincePreviousFrame }) => {
     const frameSeconds = Math.min((timeSincePreviousFrame ?? 0) / 1000, MAX_FRAME_SECONDS);
     const offset = scrollOffset.get();
     // The reader may already have scrolled past `maxOffset`, to a footer.
@@ -27,5 +33,11 @@ export function useAutoScroll(
     scrollTo(scrollViewRef, 0, nextOffset, false);
   }, false);
 
-  useEffect(() => frameCallback.setActive(isDragging), [frameCallback, isDragging]);
+  // Most of a drag is away from the edges, where the callback would wake every frame for nothing.
+  useAnimatedReaction(
+    () => isDragging && speed.get() !== 0,
+    (isScrolling, wasScrolling) => {
+      if (isScrolling !== wasScrolling) scheduleOnRN(setActive, isScrolling);
+    },
+  );
 }

@@ -1,4 +1,4 @@
-import { clamp, withSequence, withTiming } from 'react-native-reanimated';
+import { clamp, withDelay, withSequence, withTiming } from 'react-native-reanimated';
 import type { SpinePoint } from '@/logic/layout/drag-area';
 import {
   BOUNCE_FALL_TIMING,
@@ -14,6 +14,8 @@ const MAX_TILT_DEGREES = 4;
 /** Horizontal finger speed, in points per second, that tilts the spine by one degree. */
 const VELOCITY_PER_DEGREE = 120;
 const TILT_SMOOTHING = 0.3;
+/** Longer than the gap between the events of a moving finger, so only they update the tilt. */
+const STRAIGHTEN_DELAY_MS = 80;
 
 export function startDrag(values: DragValues, origin: DragOrigin): void {
   'worklet';
@@ -49,7 +51,7 @@ export function moveLiftedSpine(
     values.tiltDegrees.get() + (targetTilt - values.tiltDegrees.get()) * TILT_SMOOTHING,
   );
   // A resting finger sends no events, so the spine straightens unless another event arrives.
-  values.tiltDegrees.set(withTiming(0, SPINE_SLIDE_TIMING));
+  values.tiltDegrees.set(withDelay(STRAIGHTEN_DELAY_MS, withTiming(0, SPINE_SLIDE_TIMING)));
 }
 
 /** Lands the lifted spine at `point`, with `y` relative to the viewport. `onLanded` is a worklet. */
