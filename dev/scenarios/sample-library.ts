@@ -69,7 +69,7 @@ export function createSampleLibrary(now: number): Library {
   const sessions = SAMPLE_BOOKS.flatMap((book) => createBookSessions(book, now));
   return createLibrary({
     shelves: ['Favourites', 'Up next', 'Book club'].map((name, index) =>
-      createShelf({ id: `shelf-${index + 1}`, name }),
+      createShelf({ id: `shelf-${index + 1}`, name, createdAt: now }),
     ),
     books: SAMPLE_BOOKS.map((book) => applyProgress(book, sessions)),
     sessions,

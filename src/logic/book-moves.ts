@@ -1,5 +1,3 @@
-import type { Book } from '@/schemas/book';
-
 /** The moves that replace dragging, with the text that readers see. */
 export const BOOK_MOVE_LABELS = {
   left: 'Move left',
@@ -34,14 +32,4 @@ export function getMoveIndex(position: number, move: BookMove): number {
     end: Infinity,
     shelf: Infinity,
   }[move];
-}
-
-/** True while a shelf has several books and every shelf is still in the order of `books`. */
-export function shouldShowDragHint(books: readonly Book[]): boolean {
-  const bookCounts = new Map<string, number>();
-  for (const book of books) {
-    if (book.position !== (bookCounts.get(book.shelfId) ?? 0)) return false;
-    bookCounts.set(book.shelfId, book.position + 1);
-  }
-  return books.length > bookCounts.size;
 }

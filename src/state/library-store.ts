@@ -29,7 +29,7 @@ export interface ChangeContext {
   tier: Tier;
 }
 
-export type LibraryChange = (library: Library, context: ChangeContext) => Library;
+type LibraryChange = (library: Library, context: ChangeContext) => Library;
 
 export interface LibraryStore extends Omit<StoreApi<LibraryState>, 'setState'> {
   /** Loads the tables that the first frame needs. */

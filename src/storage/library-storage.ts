@@ -11,7 +11,7 @@ import {
 } from './table-definitions';
 import { isOverflowKey, serializeTable, type Chunk, type SerializedTable } from './table-format';
 
-export interface ReadResult {
+interface ReadResult {
   tables: Partial<Library>;
   errors: TableReadError[];
 }

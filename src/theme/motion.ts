@@ -10,3 +10,6 @@ export const SPINE_LIFT_TIMING = { duration: 140, easing: Easing.out(Easing.quad
 export const SPINE_DROP_TIMING = { duration: 140, easing: Easing.in(Easing.quad) };
 export const BOUNCE_RISE_TIMING = { duration: 80, easing: Easing.out(Easing.quad) };
 export const BOUNCE_FALL_TIMING = { duration: 90, easing: Easing.in(Easing.quad) };
+
+/** The hold that lifts a book or a shelf card. */
+export const LONG_PRESS_MS = 300;

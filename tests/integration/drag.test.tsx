@@ -5,7 +5,9 @@ import { DEFAULT_SETTINGS } from '@/logic/default-library';
 import {
   createBooks,
   createNumberedBooks,
+  createShelf,
   getShelfTitles,
+  NOW,
   readStoredLibrary,
   TWO_SHELVES,
 } from '../support/library';
@@ -226,8 +228,14 @@ test('the accessibility action "shelf" moves the book to the chosen shelf', asyn
   expect(getSpine('A')).toHaveAccessibleName('A, 1 of 1 on Up next');
 });
 
+test('the drag hint is not shown after the first day', async () => {
+  await renderApp({ books, shelves: [createShelf({ createdAt: NOW - 25 * 60 * 60 * 1000 })] });
+
+  expect(screen.queryByText('Hold a book, then drag to move it')).toBeNull();
+});
+
 test('the drag hint is shown until the first rearrangement', async () => {
-  await renderApp({ books });
+  await renderApp({ books, shelves: [createShelf({ createdAt: NOW })] });
   const hint = screen.getByText('Hold a book, then drag to move it');
 
   await dragAndDrop(SPINE_C, SPINE_A);

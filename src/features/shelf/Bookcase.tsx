@@ -122,18 +122,18 @@ export function Bookcase({
               onOpenBook={onOpenBook}
               onMoveBook={onMoveBook}
             />
+            {mountedShelves.map(({ shelf, bookCount, top }) => (
+              <ShelfHeader
+                key={shelf.id}
+                shelf={shelf}
+                bookCount={bookCount}
+                top={top}
+                height={headerHeight}
+                onOpenMenu={onOpenShelfMenu}
+              />
+            ))}
           </View>
         </GestureDetector>
-        {mountedShelves.map(({ shelf, bookCount, top }) => (
-          <ShelfHeader
-            key={shelf.id}
-            shelf={shelf}
-            bookCount={bookCount}
-            top={top}
-            height={headerHeight}
-            onOpenMenu={onOpenShelfMenu}
-          />
-        ))}
       </Animated.ScrollView>
       <ScrollEdge scrollOffset={scrollOffset} />
       {isDragging && <LiftedSpine book={liftedBook} values={values} />}

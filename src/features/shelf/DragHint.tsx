@@ -2,7 +2,8 @@ import Hand from 'lucide-react-native/icons/hand';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/components/AppText';
-import { shouldShowDragHint } from '@/logic/book-moves';
+import { shouldShowDragHint } from '@/logic/drag-hint';
+import { useServices } from '@/state/app-context';
 import { useTable } from '@/state/library-hooks';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/theme-context';
@@ -12,7 +13,9 @@ export function DragHint(): ReactElement | null {
   const styles = useStyles();
   const theme = useTheme();
   const books = useTable('books');
-  if (!shouldShowDragHint(books)) return null;
+  const shelves = useTable('shelves');
+  const { clock } = useServices();
+  if (!shouldShowDragHint({ books, shelves }, clock.getNow())) return null;
   return (
     <View style={styles.hint}>
       <Hand size={15} color={theme.mutedTextColor} />

@@ -18,7 +18,7 @@ const START_DELAY_MS = 250;
 const HIGHLIGHT_HOLD_MS = 1200;
 const REVEAL_TIMING = { duration: 340, easing: Easing.out(Easing.cubic) };
 const ENTER_DISTANCE = 56;
-const HIGHLIGHT_RISE = 14;
+const HIGHLIGHT_RISE = 7;
 
 interface RevealEffectProps {
   effect: RevealRequest['effect'];

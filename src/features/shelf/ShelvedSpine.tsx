@@ -59,8 +59,10 @@ export const ShelvedSpine = memo(function ShelvedSpine({
       },
     (next, previous) => {
       const current = previous ?? point.get();
-      if (next.x !== current.x || next.y !== current.y)
-        point.set(withTiming({ x: next.x, y: next.y }, SPINE_SLIDE_TIMING));
+      if (next.x === current.x && next.y === current.y) return;
+      const target = { x: next.x, y: next.y };
+      // A lifted book's spine is invisible here, so it needs no animation.
+      point.set(isLifted ? target : withTiming(target, SPINE_SLIDE_TIMING));
     },
   );
 

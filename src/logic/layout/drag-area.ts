@@ -1,9 +1,12 @@
 import type { ShelfPosition } from '@/logic/book-order';
+import { SPINE_HEIGHTS } from '@/logic/spine/dimensions';
 import type { ShelfLayout } from './bookcase-layout';
-import { ROW_HEIGHT } from './row-layout';
+import { ROW_BASELINE, ROW_HEIGHT } from './row-layout';
 
 /** A touch this far beside a row's first or last spine still selects it. */
 const HIT_SLOP = 16;
+/** The space above the tallest spine, into which a shelf header's button extends. */
+const TOP_CLEARANCE = ROW_BASELINE - SPINE_HEIGHTS.tall;
 
 /** `x` is the spine's distance from the start of its row, and `y` is the row's top. */
 export interface SpinePoint {
@@ -61,7 +64,7 @@ export function findSpineAt(area: DragArea, x: number, y: number): DragSpine | n
   for (const shelf of area.shelves) {
     for (const spine of shelf.spines) {
       const distance = Math.max(spine.x - x, x - (spine.x + spine.width));
-      if (y >= spine.y && y < spine.y + ROW_HEIGHT && distance < nearestDistance) {
+      if (y >= spine.y + TOP_CLEARANCE && y < spine.y + ROW_HEIGHT && distance < nearestDistance) {
         nearestSpine = spine;
         nearestDistance = distance;
       }

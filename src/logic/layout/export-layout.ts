@@ -27,7 +27,7 @@ const MAX_BOOKS_PER_ROW = Math.ceil(MAX_SHELF_WIDTH / getSpineWidth(MIN_THICKNES
 /** Each group starts a new row. */
 type BookGroups = readonly (readonly SpineBook[])[];
 
-export interface ExportRow {
+interface ExportRow {
   books: SpineBook[];
   hasOrnament: boolean;
 }

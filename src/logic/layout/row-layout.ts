@@ -7,7 +7,7 @@ export const ROW_BASELINE = 164;
 export const ROW_INSET = 16;
 export const ORNAMENT_WIDTH = 96;
 
-export interface PlacedItem<Item> {
+export interface PositionedItem<Item> {
   item: Item;
   /** Index in the list that was wrapped. */
   index: number;
@@ -17,7 +17,7 @@ export interface PlacedItem<Item> {
 }
 
 export interface Row<Item> {
-  items: PlacedItem<Item>[];
+  items: PositionedItem<Item>[];
   usedWidth: number;
 }
 

@@ -4,7 +4,7 @@ import { getSpineWidth, SPINE_HEIGHTS } from './dimensions';
 import type { SpineFont } from './glyph-widths';
 import { measureText } from './measure-text';
 
-export const MIN_FONT_SIZE = 7;
+const MIN_FONT_SIZE = 7;
 /** Distance between two lines, in em. */
 export const LINE_PITCH = 1.06;
 export const AUTHOR_FONT: SpineFont = 'medium';
@@ -25,7 +25,7 @@ const SERIES_SUFFIX_PATTERN = /\s*[(（[][^(（[]*[)）\]]$/;
 const SUBTITLE_PATTERN = /(\s*[:;]\s|：|\s[-–—]\s).*$/;
 const UPRIGHT_TEXT_PATTERN = /^[\u3005\u3041-\u30fb\u3400-\u9fff\uac00-\ud7a3 ]+$/;
 
-export interface FittedText {
+interface FittedText {
   lines: string[];
   fontSize: number;
 }

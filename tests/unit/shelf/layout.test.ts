@@ -86,5 +86,9 @@ test.each([
   [664, 275],
   [700, 1100],
 ])('a finger at y %i of 700 scrolls at %i points per second', (fingerY, expectedSpeed) => {
-  expect(getAutoScrollSpeed(fingerY, 700)).toBe(expectedSpeed);
+  expect(getAutoScrollSpeed(350, fingerY - 350, 700)).toBe(expectedSpeed);
+});
+
+test('a drag that starts inside an edge zone does not scroll until it moves', () => {
+  expect(getAutoScrollSpeed(690, 0, 700)).toBe(0);
 });

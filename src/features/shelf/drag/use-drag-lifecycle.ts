@@ -10,7 +10,7 @@ import { useRunAction } from '@/state/use-run-action';
 import type { DragValues } from './drag-values';
 
 export interface DragLifecycle {
-  /** The book in the air, from its lift until it has landed and its move is written. */
+  /** The dragged book, from its lift until it has landed and its move is written. */
   liftedBook: Book | undefined;
   handleLift(bookId: string): void;
   handleDrop(bookId: string, target: ShelfPosition): void;

@@ -10,11 +10,11 @@ import type { TrackedScroll } from '@/components/scroll/use-tracked-scroll';
 import { findSpineAt, type DragArea, type DragSpine } from '@/logic/layout/drag-area';
 import { isSamePosition } from '@/logic/layout/drop-target';
 import { ROW_INSET } from '@/logic/layout/row-layout';
+import { LONG_PRESS_MS } from '@/theme/motion';
 import { landLiftedSpine, moveLiftedSpine, startDrag } from './drag-transitions';
 import type { DragValues } from './drag-values';
 import type { DragLifecycle } from './use-drag-lifecycle';
 
-export const LONG_PRESS_MS = 300;
 const MAX_TAP_DISTANCE = 10;
 /** A touch this soon after a momentum scroll event stops the scroll and opens no book. */
 const SCROLL_STOP_MS = 80;
@@ -80,6 +80,8 @@ export function useShelfGesture({
   const tap = useTapGesture({
     testID: 'shelf-tap',
     maxDistance: MAX_TAP_DISTANCE,
+    // The shelf headers' buttons are inside the detector, to be in screen-reader order with the spines.
+    cancelsJSResponder: false,
     onBegin: ({ x, y }) => {
       if (Date.now() - momentumAt.get() < SCROLL_STOP_MS) return;
       values.pressedBookId.set(findSpineAt(area.get(), x - ROW_INSET, y)?.bookId ?? null);

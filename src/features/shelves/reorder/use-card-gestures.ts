@@ -1,9 +1,9 @@
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { Shelf } from '@/schemas/shelf';
+import { LONG_PRESS_MS } from '@/theme/motion';
 import type { ShelfReorder } from './use-shelf-reorder';
 
-const LONG_PRESS_MS = 300;
 /** Below the distance at which a scroll view takes the touch. */
 const HANDLE_ACTIVATION_DISTANCE = 2;
 

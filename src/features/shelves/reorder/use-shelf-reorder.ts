@@ -14,9 +14,6 @@ import { moveItem } from '@/logic/shelf-moves';
 import { useTable } from '@/state/library-hooks';
 import { useLiftedShelf, type LiftedShelf } from './use-lifted-shelf';
 
-/** A card lifted inside an edge zone scrolls only after it moves this far towards that edge. */
-const MIN_AUTO_SCROLL_TRANSLATION = 8;
-
 /** The state at the moment that a card was lifted. */
 interface DragOrigin {
   shelfId: string;
@@ -54,8 +51,7 @@ export function useShelfReorder(slotHeight: number, viewportHeight: number): She
   const autoScrollSpeed = useDerivedValue(() => {
     const start = origin.get();
     if (start === null) return 0;
-    const speed = getAutoScrollSpeed(start.viewportY + translationY.get(), viewportHeight);
-    return Math.sign(speed) * translationY.get() < MIN_AUTO_SCROLL_TRANSLATION ? 0 : speed;
+    return getAutoScrollSpeed(start.viewportY, translationY.get(), viewportHeight);
   });
   const maxAutoScrollOffset = listHeight - viewportHeight;
   const scroll = useTrackedScroll(slotHeight);
