@@ -40,7 +40,8 @@ export function SessionView({ openSession }: { openSession: OpenSession }): Reac
   const runAction = useRunAction();
   const endSession = useEndSession();
   const { statusLabel, buttonLabel, buttonIcon, toggleTimer } = useTimerControl(session);
-  const { height, fontScale } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
+  const isLandscape = width > height;
   const shelfScale = Math.min(
     (height * SHELF_HEIGHT_FRACTION) / ROW_HEIGHT / Math.max(1, fontScale),
     (useContentWidth() - 2 * GUTTER) / SHELF_WIDTH,
@@ -73,8 +74,8 @@ export function SessionView({ openSession }: { openSession: OpenSession }): Reac
       leading={<IconButton icon={ChevronDown} label="Minimise" onPress={navigation.goBack} />}
       footer={footer}
     >
-      <View style={styles.content}>
-        <View style={styles.group}>
+      <View style={[styles.content, isLandscape && styles.columns]}>
+        <View style={[styles.group, isLandscape && styles.bookColumn]}>
           <ShelfRow
             books={[book]}
             shelfWidth={SHELF_WIDTH}
@@ -103,6 +104,8 @@ export function SessionView({ openSession }: { openSession: OpenSession }): Reac
 const styles = StyleSheet.create({
   content: { flexGrow: 1, justifyContent: 'space-evenly' },
   group: { alignItems: 'center' },
+  columns: { flexDirection: 'row', alignItems: 'center' },
+  bookColumn: { flexShrink: 1 },
   title: { maxWidth: '100%', marginTop: SPACING.lg },
   discard: { alignSelf: 'center' },
 });
