@@ -41,7 +41,7 @@ export interface LibraryStore extends Omit<StoreApi<LibraryState>, 'setState'> {
    * library, writes the result and then publishes it. If it rejects, the state is unchanged.
    */
   commit(change: LibraryChange): Promise<void>;
-  /** Overwrites one table that failed to load with an empty one. */
+  /** Reads `tableName` again, and overwrites it with an empty table if it still fails to load. */
   resetTable(tableName: TableName): Promise<void>;
   /** Compares the entitlement cache with the clock again. */
   refreshEntitlementStatus(): void;
@@ -101,6 +101,7 @@ export function createLibraryStore({
   }
 
   async function resetTable(tableName: TableName): Promise<void> {
+    await loadAllTables();
     if (!store.getState().readErrors.some((error) => error.tableName === tableName)) return;
     await libraryStorage.writeTables({ [tableName]: EMPTY_TABLES[tableName] });
     await loadAllTables();

@@ -50,11 +50,6 @@ export function StorageRecovery({ error }: { error: TableReadError }): ReactElem
     (state) => state.readErrors.filter(({ reason }) => reason === 'unreadable').length <= 1,
   );
 
-  async function resetIfStillFailing(): Promise<void> {
-    await store.loadAll();
-    await store.resetTable(error.tableName);
-  }
-
   async function attemptRecovery(recovery: Promise<void>): Promise<void> {
     setHasAttemptFailed(false);
     await Promise.allSettled([recovery]);
@@ -85,7 +80,7 @@ export function StorageRecovery({ error }: { error: TableReadError }): ReactElem
         <Button
           label={`Yes, reset ${name}`}
           variant="danger"
-          onPress={() => attemptRecovery(resetIfStillFailing())}
+          onPress={() => attemptRecovery(store.resetTable(error.tableName))}
         />
         <Button label="Cancel" variant="secondary" onPress={() => showConfirmation(false)} />
       </FailurePage>
