@@ -8,7 +8,7 @@ import { useTable } from '@/state/library-hooks';
 import { RADIUS, SPACING } from '@/theme/metrics';
 import { createThemedStyles, useTheme } from '@/theme/theme-context';
 
-/** Explains dragging until the reader has rearranged a shelf. */
+/** Explains dragging on the first day, until the reader has rearranged a shelf. */
 export function DragHint(): ReactElement | null {
   const styles = useStyles();
   const theme = useTheme();

@@ -5,7 +5,7 @@ import { ROW_BASELINE, ROW_INSET } from '@/logic/layout/row-layout';
 import { SPINE_HEIGHTS } from '@/logic/spine/dimensions';
 
 interface PlaceholderRowProps extends Pick<RowLayout, 'items' | 'top'> {
-  /** A book that is in the air or has yet to slide in. It leaves a gap. */
+  /** A book that is being dragged or awaits its enter animation. It leaves a gap. */
   hiddenBookId: string | undefined;
 }
 
